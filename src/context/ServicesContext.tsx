@@ -1,0 +1,16 @@
+import {createContext, type PropsWithChildren} from 'react';
+import type {Services} from '../services/Services';
+import {useRequiredContext} from './useRequiredContext';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{services: Services}>) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
+}
