@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
 from footing.integrations.store import (
+    PRODUCT_IDS,
     InvalidReceiptError,
     StoreSubscription,
     StoreUnavailableError,
@@ -26,6 +27,8 @@ class FakeStoreClient:
         if not self.is_available:
             raise StoreUnavailableError("FakeStoreClient.is_available is False.")
         subscription = parse_receipt(receipt)
+        if subscription.product_id not in PRODUCT_IDS:
+            raise InvalidReceiptError(f"productId {subscription.product_id!r} is unknown.")
         return self.overrides.get(subscription.store_id, subscription)
 
     def acknowledge_purchase(self, subscription: StoreSubscription) -> None:

@@ -5,7 +5,9 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 
-PRODUCT_IDS = frozenset({"footing.monthly", "footing.yearly"})
+MONTHLY_PRODUCT_ID = "footing.monthly"
+YEARLY_PRODUCT_ID = "footing.yearly"
+PRODUCT_IDS = frozenset({MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID})
 
 
 class Platform(StrEnum):
@@ -27,7 +29,7 @@ class StoreSubscription:
 
     Attributes:
         store_id: Identifies the subscription across renewals.
-        starts_at: Start of the current run of uninterrupted paid periods.
+        starts_at: Start of the latest paid period.
         expires_at: End of access, extended by a grace period or shortened by a refund.
         purchaser_id: The user id that the app attached to the purchase.
         replaced_store_id: The `store_id` of the subscription that this one supersedes.
