@@ -1,0 +1,17 @@
+import type {Unsubscribe} from '../src/services/device';
+
+/** Delivers one type of event to its subscribers. */
+export class Emitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  readonly subscribe = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(event: Event): void {
+    [...this.listeners].forEach(listener => listener(event));
+  }
+}
