@@ -25,5 +25,5 @@
 
 - number: 6
   title: Looking further ahead
-  summary: Your habits are carrying a lot for you. There is still ground to cover: hard weeks, honest conversations and what you want the years ahead to hold.
+  summary: Your habits are carrying a lot for you. There is still ground to cover in preparing for hard weeks and deciding what you want the years ahead to hold.
   min_total: 80
