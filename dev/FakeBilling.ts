@@ -15,15 +15,8 @@ import type {Services} from '../src/services/Services';
  *   sets another outcome, and then follow that one.
  * - `unreachable`: every method rejects.
  */
-export const BILLING_OUTCOMES = [
-  'succeed',
-  'cancel',
-  'fail',
-  'slow',
-  'unreachable',
-] as const;
-
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+export type BillingOutcome =
+  'succeed' | 'cancel' | 'fail' | 'slow' | 'unreachable';
 
 const PRODUCTS: Record<ProductId, Product> = {
   'footing.monthly': {
@@ -100,7 +93,13 @@ export class FakeBilling implements Billing {
   async currentEntitlement(): Promise<StoreEntitlement | null> {
     this.throwOnOutcome('unreachable');
     const period = await this.findCurrentPeriod();
-    return period && {...createReceipt(period), expiresAt: period.expiresAt};
+    return (
+      period && {
+        ...createReceipt(period),
+        expiresAt: period.expiresAt,
+        willRenew: this.isAutoRenewing,
+      }
+    );
   }
 
   /** Applies due renewals, then returns the signed-in user's unexpired period. */

@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
+    <div id="splash"></div>
     <div id="root"></div>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -1,3 +1,5 @@
+@import './device.css';
+
 @font-face {
   font-family: Figtree-Regular;
   src: url('../../src/assets/fonts/Figtree-Regular.ttf');
@@ -50,16 +52,34 @@ textarea {
   outline: none;
 }
 
-/*
- * A desktop browser has no safe area. SafeAreaProvider reads the insets from the
- * padding of this hidden element, which is given an iPhone's values.
- */
-body > [style*='safe-area-inset'] {
-  padding: 47px 0 34px !important;
+/* The status bar belongs to the document inside the frame. */
+body:has(.desktop-page)::before,
+body:has(.desktop-page)::after {
+  content: none;
 }
 
-@media (max-height: 700px) {
-  body > [style*='safe-area-inset'] {
-    padding: 20px 0 0 !important;
-  }
+.desktop-page {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  padding: 24px;
+  background: #d9dfe7;
+}
+
+.desktop-page iframe {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100%);
+  border: 10px solid #16212e;
+  border-radius: 48px;
+}
+
+.desktop-page aside {
+  display: flex;
+  width: 510px;
+  max-height: 100%;
+  border-radius: 16px;
+  background: #ffffff;
 }
