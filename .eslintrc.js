@@ -49,7 +49,16 @@ module.exports = {
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
     {
-      files: ['index.js', 'src/services/native/**'],
+      files: ['*.mts'],
+      parser: '@typescript-eslint/parser',
+    },
+    {
+      // Playwright reads a fixture's dependencies from its destructuring pattern.
+      files: ['test/e2e/support/fixtures.ts'],
+      rules: {'no-empty-pattern': 'off'},
+    },
+    {
+      files: ['./index.js', 'src/services/native/**'],
       rules: {
         'no-restricted-imports': ['error', {patterns: [developmentCode]}],
       },
