@@ -1,0 +1,47 @@
+import {Picker} from '@react-native-picker/picker';
+import {View} from 'react-native';
+import {useTheme} from '../context/ThemeContext';
+import {FONTS} from '../theme/tokens';
+import {Text} from './Text';
+
+interface PickerColumnProps {
+  label: string;
+  options: string[];
+  selectedIndex: number;
+  onChange(selectedIndex: number): void;
+}
+
+/** A labelled system picker: a wheel on iOS, a dropdown on Android. */
+export function PickerColumn({
+  label,
+  options,
+  selectedIndex,
+  onChange,
+}: PickerColumnProps) {
+  const {tw, colors} = useTheme();
+  const textStyle = tw.style('text-[20px] text-text', {
+    fontFamily: FONTS.medium,
+  });
+  return (
+    <View style={tw`flex-1 gap-1.5`}>
+      <Text variant="label">{label}</Text>
+      <View style={tw`overflow-hidden rounded-field bg-background pr-1`}>
+        <Picker
+          accessibilityLabel={label}
+          mode="dropdown"
+          selectedValue={options[selectedIndex]}
+          onValueChange={(_option, index) => onChange(index)}
+          dropdownIconColor={colors.textSecondary}
+          itemStyle={textStyle}
+          style={[
+            tw`min-h-14 border-0 bg-background pl-3 ios:pl-0 android:pl-0`,
+            textStyle,
+          ]}>
+          {options.map(option => (
+            <Picker.Item key={option} label={option} value={option} />
+          ))}
+        </Picker>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type {IconName} from './Icon';
+
+/** The label and icon of each focus area, in the API's order. */
+export const FOCUS_AREAS = {
+  awareness: {label: 'Awareness', icon: 'eye-outline'},
+  spending: {label: 'Spending', icon: 'shopping-outline'},
+  saving: {label: 'Saving', icon: 'piggy-bank-outline'},
+  debt: {label: 'Debt', icon: 'scale-balance'},
+  investing: {label: 'Investing', icon: 'sprout-outline'},
+  mindset: {label: 'Mindset', icon: 'head-heart-outline'},
+} satisfies Record<string, {label: string; icon: IconName}>;
