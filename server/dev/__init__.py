@@ -1,0 +1,1 @@
+"""Development tooling. The production server imports nothing from this package."""

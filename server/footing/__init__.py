@@ -1,0 +1,1 @@
+"""The Footing server. `footing.app.create_app` builds the application."""

@@ -1,0 +1,1 @@
+"""Scoring and storing the stage assessment."""

@@ -1,0 +1,62 @@
+"""Creating and revoking sessions."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from flask_jwt_extended import create_access_token
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+
+from footing.auth.models import Installation, UserSession
+from footing.database import db
+from footing.users.models import User
+
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+
+
+@dataclass(frozen=True)
+class IssuedSession:
+    token: str
+    user: User
+
+
+def create_session(user: User, installation_id: str | None, now: datetime) -> IssuedSession:
+    """Issue a token for `user`. An `installation_id` of None creates a new installation."""
+    installation_id = installation_id or str(uuid4())
+    db.session.execute(
+        insert(Installation)
+        .values(user_id=user.id, id=installation_id, last_pulled_at=now)
+        .on_conflict_do_nothing()
+    )
+    _delete_expired_sessions(user.id, now)
+    session = UserSession(
+        id=uuid4(),
+        user_id=user.id,
+        installation_id=installation_id,
+        created_at=now,
+        last_used_at=now,
+    )
+    db.session.add(session)
+    token = create_access_token(str(user.id), additional_claims={"jti": str(session.id)})
+    return IssuedSession(token, user)
+
+
+def revoke_session(session_id: UUID) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def revoke_sessions(user_id: UUID, except_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user_id, UserSession.id.is_distinct_from(except_session_id)
+        )
+    )
+
+
+def _delete_expired_sessions(user_id: UUID, now: datetime) -> None:
+    db.session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user_id, UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT
+        )
+    )

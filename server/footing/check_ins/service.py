@@ -1,0 +1,80 @@
+from datetime import date, timedelta
+
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import insert
+
+from footing.check_ins.models import MAX_NOTE_LENGTH, CheckIn
+from footing.database import db
+from footing.dates import ONE_DAY, get_day_start
+from footing.errors import ApiError, ErrorCode
+from footing.path.service import change_timezone
+from footing.sync.mutation import MutationContext
+from footing.sync.versions import increment_sync_version
+from footing.users.access import require_course_access
+
+BACKDATING_TOLERANCE = timedelta(hours=1)
+
+_insert = insert(CheckIn).execution_options(dml_strategy="raw")
+UPSERT_STATEMENT = _insert.on_conflict_do_update(
+    index_elements=[CheckIn.user_id, CheckIn.local_date],
+    set_={
+        "mood": func.coalesce(CheckIn.mood, _insert.excluded.mood),
+        "note": func.coalesce(
+            CheckIn.note + "\n" + _insert.excluded.note, CheckIn.note, _insert.excluded.note
+        ),
+        "sync_version": _insert.excluded.sync_version,
+    },
+)
+
+
+def create_check_in(context: MutationContext, mood: int | None, note: str | None) -> None:
+    """Store a check-in. A second one on the same date keeps the first mood and both notes."""
+    require_course_access(context.user, context.occurred_at)
+    _require_not_backdated(context)
+    sync_version = increment_sync_version(context.user)
+    _update_user_timezone(context)
+    db.session.execute(
+        UPSERT_STATEMENT,
+        {
+            "user_id": context.user.id,
+            "local_date": context.local_date,
+            "id": context.mutation_id,
+            "mood": mood,
+            "note": note or None,
+            "created_at": context.occurred_at,
+            "sync_version": sync_version,
+        },
+    )
+
+
+def update_check_in(
+    context: MutationContext, local_date: date, mood: int | None, note: str | None
+) -> None:
+    require_course_access(context.user, context.occurred_at)
+    check_in = db.session.get(CheckIn, (context.user.id, local_date), populate_existing=True)
+    if check_in is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"No check-in has the localDate {local_date}.")
+    max_length = max(MAX_NOTE_LENGTH, len(check_in.note or ""))
+    if note and len(note) > max_length:
+        raise ApiError(ErrorCode.VALIDATION_FAILED, f"note exceeds {max_length} code points.")
+
+    check_in.sync_version = increment_sync_version(context.user)
+    check_in.mood = mood
+    check_in.note = note or None
+
+
+def _require_not_backdated(context: MutationContext) -> None:
+    date_ended_at = get_day_start(context.local_date + ONE_DAY, context.timezone)
+    if context.last_pulled_at - date_ended_at > BACKDATING_TOLERANCE:
+        message = f"The date {context.local_date} ended before the installation's last pull."
+        raise ApiError(ErrorCode.CHECK_IN_BACKDATED, message)
+
+
+def _update_user_timezone(context: MutationContext) -> None:
+    """Keep `user.timezone` equal to that of the check-in with the latest `occurred_at`."""
+    user = context.user
+    if user.last_checked_in_at and context.occurred_at < user.last_checked_in_at:
+        return
+    user.last_checked_in_at = context.occurred_at
+    if user.timezone != context.timezone:
+        change_timezone(user, context.timezone, context.received_at)

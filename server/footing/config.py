@@ -1,0 +1,76 @@
+"""Builds the Flask configuration from environment variables."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
+
+MAX_REQUEST_BYTES = 1024 * 1024
+MIN_SECRET_KEY_LENGTH = 32
+REQUIRED_VARIABLES = ("DATABASE_URL", "SECRET_KEY")
+# The statement and lock timeouts are shorter than the app's 15-second request timeout.
+POSTGRESQL_OPTIONS = (
+    "-c timezone=UTC -c statement_timeout=10s -c lock_timeout=5s"
+    " -c idle_in_transaction_session_timeout=60s"
+)
+
+
+class ConfigError(Exception):
+    """An environment variable is missing or invalid."""
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Return the settings for `create_app`, or raise ConfigError."""
+    if missing_names := [name for name in REQUIRED_VARIABLES if not environment.get(name)]:
+        raise ConfigError(f"Missing environment variables: {', '.join(missing_names)}.")
+    if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
+        raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+
+    redis_url = environment.get("REDIS_URL")
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "SYNC_EPOCH": _parse_integer(environment, "SYNC_EPOCH", default=1),
+        "REDIS_URL": redis_url,
+        "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        "SQLALCHEMY_DATABASE_URI": parse_database_url(environment["DATABASE_URL"]),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": _parse_integer(environment, "DATABASE_POOL_SIZE", default=16),
+            "max_overflow": 0,
+            "pool_timeout": 5,
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            "connect_args": {
+                "connect_timeout": 3,
+                "client_encoding": "utf8",
+                "options": POSTGRESQL_OPTIONS,
+            },
+        },
+        # The session row decides when a token expires. The leeway covers clock skew in `iat`.
+        "JWT_ACCESS_TOKEN_EXPIRES": False,
+        "JWT_DECODE_LEEWAY": 60,
+        "JWT_ENCODE_NBF": False,
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "COMPRESS_MIN_SIZE": 1024,
+        "COMPRESS_LEVEL": 3,
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Return the psycopg URL for a postgres:// or postgresql:// address."""
+    error_message = "DATABASE_URL must be a postgresql:// or postgres:// URL."
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError) as error:
+        raise ConfigError(error_message) from error
+    if url.get_backend_name() not in {"postgres", "postgresql"}:
+        raise ConfigError(error_message)
+    return url.set(drivername="postgresql+psycopg")
+
+
+def _parse_integer(environment: Mapping[str, str], name: str, default: int) -> int:
+    value = environment.get(name) or str(default)
+    if not value.isdecimal():
+        raise ConfigError(f"{name} must be a non-negative integer, got {value!r}.")
+    return int(value)

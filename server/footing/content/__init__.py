@@ -1,0 +1,1 @@
+"""Questions, stages, sections and lessons."""

@@ -1,0 +1,1 @@
+"""Each user's lesson order, unlock schedule and progress."""

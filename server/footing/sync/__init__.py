@@ -1,0 +1,1 @@
+"""Pulling changes, pushing mutations and notifying connected apps."""

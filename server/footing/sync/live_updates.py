@@ -1,0 +1,75 @@
+"""Tells a user's connected apps, over Socket.IO, that there are changes to pull.
+
+Each socket joins the room of its session, and each event is addressed to the user's sessions that
+exist in the database. A revoked session therefore receives nothing, whichever process holds its
+socket, and even if Redis was unreachable when it was revoked.
+"""
+
+from functools import partial
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO, join_room
+from gevent import monkey
+from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy import bindparam, select
+
+from footing.auth.authentication import authenticate_token
+from footing.auth.models import UserSession
+from footing.database import db, run_after_commit
+from footing.errors import ApiError
+from footing.integrations import get_current_time
+from footing.sync.cursor import encode_cursor
+
+CHANGES_EVENT = "changes_available"
+REDIS_CHANNEL = "footing-live-updates"
+REDIS_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1, "socket_keepalive": True}
+# A client sends only its token.
+MAX_MESSAGE_BYTES = 4096
+
+SESSION_IDS_QUERY = select(UserSession.id).where(UserSession.user_id == bindparam("user_id"))
+
+
+def init_live_updates(app: Flask) -> None:
+    """Serve Socket.IO. Events reach other processes only when REDIS_URL is set."""
+    redis_url = app.config["REDIS_URL"]
+    socketio = SocketIO(
+        app,
+        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
+        client_manager=(
+            RedisManager(redis_url, REDIS_CHANNEL, redis_options=REDIS_OPTIONS)
+            if redis_url
+            else None
+        ),
+        # Android sends an Origin header that need not match the host behind a proxy. The check is
+        # unnecessary here, because a socket is authenticated by a token and never by a cookie.
+        cors_allowed_origins="*",
+        cors_credentials=False,
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+    )
+    socketio.on_event("connect", _authenticate_socket)
+
+
+def notify_after_commit(user_id: UUID, sync_version: int) -> None:
+    """Emit the cursor for `sync_version` to the user's sessions once the transaction commits."""
+    session_ids = db.session.scalars(SESSION_IDS_QUERY, {"user_id": user_id})
+    rooms = [str(session_id) for session_id in session_ids]
+    # Socket.IO broadcasts to every client when the list of rooms is empty.
+    if not rooms:
+        return
+    socketio = current_app.extensions["socketio"]
+    payload = {"cursor": encode_cursor(sync_version)}
+    # A background task publishes the event, so the response never waits for Redis.
+    run_after_commit(
+        partial(socketio.start_background_task, socketio.emit, CHANGES_EVENT, payload, to=rooms)
+    )
+
+
+def _authenticate_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        session = authenticate_token(str(token), get_current_time())
+    except ApiError as error:
+        raise SocketRefusedError(error.code.value) from error
+    join_room(str(session.id))

@@ -1,0 +1,1 @@
+"""The user record and the access rules derived from its dates."""

@@ -1,0 +1,1 @@
+"""Manual wins and the wins that other features create."""
