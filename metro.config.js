@@ -2,9 +2,9 @@ const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {INLINED_VARIABLES} = require('./bundleEnvironment');
 
-/** Matches a top-level directory, and not its namesakes in node_modules. */
-function createDirectoryPattern(directoryName) {
-  const directoryPath = path.join(__dirname, directoryName);
+/** Matches a project directory, and not its namesakes in node_modules. */
+function createDirectoryPattern(relativePath) {
+  const directoryPath = path.join(__dirname, relativePath);
   const escapedPath = directoryPath.replace(/\W/g, '\\$&');
   return new RegExp(`^${escapedPath}([/\\\\]|$)`);
 }
@@ -15,6 +15,8 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     INLINED_VARIABLES.map(name => process.env[name]),
   ),
   resolver: {
-    blockList: ['build', 'server', 'test-results'].map(createDirectoryPattern),
+    blockList: ['build', 'dev/preview', 'server', 'test-results'].map(
+      createDirectoryPattern,
+    ),
   },
 });
