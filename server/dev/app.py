@@ -5,6 +5,7 @@ import os
 from flask import Flask
 from flask_cors import CORS
 
+from dev.demo.routes import demo_blueprint
 from dev.fakes import create_fake_integrations
 from dev.fakes.routes import fakes_blueprint
 from footing import app as footing_app
@@ -20,10 +21,12 @@ def create_app() -> Flask:
         {
             "DATABASE_URL": os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL,
             "SECRET_KEY": DEV_SECRET_KEY,
+            "SUPPORT_EMAIL": "support@example.com",
             "SYNC_EPOCH": os.environ.get("SYNC_EPOCH", ""),
         }
     )
     app = footing_app.create_app({**config, "RATELIMIT_ENABLED": False}, create_fake_integrations())
+    app.register_blueprint(demo_blueprint)
     app.register_blueprint(fakes_blueprint)
     CORS(app, origins=[LOOPBACK_ORIGIN_PATTERN], expose_headers=["Retry-After"], max_age=600)
     return app

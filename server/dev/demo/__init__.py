@@ -1,0 +1,1 @@
+"""Demo accounts with generated history, for the dev panel and for screenshots."""
