@@ -1,0 +1,57 @@
+import moment from 'moment-timezone';
+
+/** A calendar date, `YYYY-MM-DD`. Local dates sort and compare as strings. */
+export type LocalDate = string;
+
+/** Milliseconds since the Unix epoch, or ISO 8601 text with an offset. */
+export type Instant = number | string;
+
+export const DAYS_PER_WEEK = 7;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_UTC_DAY = 86_400_000;
+
+export function getLocalDate(instant: Instant, timezone: string): LocalDate {
+  return moment.tz(instant, timezone).format(DATE_FORMAT);
+}
+
+/** Returns the wall-clock time of `instant` as `HH:mm`. */
+export function getLocalTime(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format('HH:mm');
+}
+
+/** A `time` that a daylight-saving change skips moves forward by the gap. */
+export function getInstant(
+  date: LocalDate,
+  time: string,
+  timezone: string,
+): number {
+  return moment.tz(`${date}T${time}`, timezone).valueOf();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Returns the days since 1970-01-01, cheaply enough for a whole history. */
+export function getDayNumber(date: LocalDate): number {
+  return Date.parse(date) / MS_PER_UTC_DAY;
+}
+
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return getDayNumber(end) - getDayNumber(start);
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return moment.utc(date).isoWeekday() - 1;
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, -getWeekday(date));
+}
+
+export function listDates(start: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({length: dayCount}, (_, index) => addDays(start, index));
+}

@@ -1,0 +1,52 @@
+import type {MutationOfType} from '../../types/api';
+import type {Snapshot} from '../snapshot';
+import {createSystemWin} from './wins';
+
+type HabitMutation = MutationOfType<'habit.save' | 'habit.complete'>;
+
+function isWeekDone(snapshot: Snapshot, {weekStart}: HabitMutation): boolean {
+  return Boolean(snapshot.weeklyHabits.get(weekStart)?.doneAt);
+}
+
+function upsertHabit(
+  snapshot: Snapshot,
+  {id, weekStart, lessonId, goal, weekday, time, reminder}: HabitMutation,
+  doneAt: string | null,
+): Snapshot {
+  const weeklyHabits = new Map(snapshot.weeklyHabits).set(weekStart, {
+    id: snapshot.weeklyHabits.get(weekStart)?.id ?? id,
+    userId: snapshot.user.id,
+    weekStart,
+    lessonId,
+    goal,
+    weekday,
+    time,
+    reminder,
+    doneAt,
+  });
+  return {...snapshot, weeklyHabits};
+}
+
+export function saveHabit(
+  snapshot: Snapshot,
+  mutation: MutationOfType<'habit.save'>,
+): Snapshot {
+  if (isWeekDone(snapshot, mutation)) {
+    return snapshot;
+  }
+  return upsertHabit(snapshot, mutation, null);
+}
+
+export function completeHabit(
+  snapshot: Snapshot,
+  mutation: MutationOfType<'habit.complete'>,
+): Snapshot {
+  if (isWeekDone(snapshot, mutation)) {
+    return snapshot;
+  }
+  return createSystemWin(
+    upsertHabit(snapshot, mutation, mutation.occurredAt),
+    mutation,
+    {type: 'habit', refId: mutation.weekStart, text: mutation.goal},
+  );
+}
