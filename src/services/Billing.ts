@@ -21,6 +21,8 @@ export interface StoreReceipt {
 export interface StoreEntitlement extends StoreReceipt {
   /** The end of the paid period, ISO 8601. */
   expiresAt: string;
+  /** False once the subscription is cancelled in the store. */
+  willRenew: boolean;
 }
 
 /** The app store's billing. Every method rejects when the store fails. */

@@ -56,10 +56,10 @@ export interface Haptics {
 export interface AppLock {
   /** Resolves to false when the device has no passcode or biometrics. */
   isAvailable(): Promise<boolean>;
-  /** Sets up the lock. Resolves to false when authentication is cancelled. */
-  enableLock(): Promise<boolean>;
-  disableLock(): Promise<void>;
-  /** Shows the system prompt. Resolves to false when cancelled or failed. */
+  /**
+   * Shows the system prompt, and resolves to false when it is cancelled or
+   * fails. Resolves to true without a prompt when the device has no passcode.
+   */
   authenticateUser(): Promise<boolean>;
 }
 
