@@ -1,0 +1,5 @@
+import {StackScreen} from '../../components/StackScreen';
+
+export function SignInScreen() {
+  return <StackScreen title="SignIn" />;
+}
