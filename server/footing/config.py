@@ -1,6 +1,6 @@
 """Builds the Flask configuration from environment variables."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Any
 
 from sqlalchemy import URL, make_url
@@ -9,6 +9,17 @@ from sqlalchemy.exc import ArgumentError
 MAX_REQUEST_BYTES = 1024 * 1024
 MIN_SECRET_KEY_LENGTH = 32
 REQUIRED_VARIABLES = ("DATABASE_URL", "SECRET_KEY")
+PRODUCTION_VARIABLES = (
+    *REQUIRED_VARIABLES,
+    "REDIS_URL",
+    "TRUSTED_PROXY_COUNT",
+    "SUPPORT_EMAIL",
+    "MAIL_SERVER",
+    "S3_BUCKET",
+    "S3_REGION",
+    "S3_ACCESS_KEY_ID",
+    "S3_SECRET_ACCESS_KEY",
+)
 # The statement and lock timeouts are shorter than the app's 15-second request timeout.
 POSTGRESQL_OPTIONS = (
     "-c timezone=UTC -c statement_timeout=10s -c lock_timeout=5s"
@@ -22,8 +33,7 @@ class ConfigError(Exception):
 
 def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     """Return the settings for `create_app`, or raise ConfigError."""
-    if missing_names := [name for name in REQUIRED_VARIABLES if not environment.get(name)]:
-        raise ConfigError(f"Missing environment variables: {', '.join(missing_names)}.")
+    require_variables(environment, REQUIRED_VARIABLES)
     if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
         raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
 
@@ -32,6 +42,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "SECRET_KEY": environment["SECRET_KEY"],
         "SYNC_EPOCH": _parse_integer(environment, "SYNC_EPOCH", default=1),
         "REDIS_URL": redis_url,
+        "SUPPORT_EMAIL": environment.get("SUPPORT_EMAIL"),
+        "RATELIMIT_ENABLED": True,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "SQLALCHEMY_DATABASE_URI": parse_database_url(environment["DATABASE_URL"]),
@@ -55,6 +67,29 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "COMPRESS_MIN_SIZE": 1024,
         "COMPRESS_LEVEL": 3,
     }
+
+
+def load_production_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Extend `load_config` with the settings of a deployment, or raise ConfigError."""
+    require_variables(environment, PRODUCTION_VARIABLES)
+    if environment.get("MAIL_USERNAME"):
+        require_variables(environment, ["MAIL_PASSWORD"])
+    return {
+        **load_config(environment),
+        "LOG_LEVEL": (environment.get("LOG_LEVEL") or "INFO").upper(),
+        "TRUSTED_PROXY_COUNT": _parse_integer(environment, "TRUSTED_PROXY_COUNT", default=0),
+        "MAIL_SERVER": environment["MAIL_SERVER"],
+        "MAIL_PORT": _parse_integer(environment, "MAIL_PORT", default=587),
+        "MAIL_USE_TLS": environment.get("MAIL_USE_TLS", "").lower() != "false",
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": ("Footing", environment["SUPPORT_EMAIL"]),
+    }
+
+
+def require_variables(environment: Mapping[str, str], names: Iterable[str]) -> None:
+    if missing_names := [name for name in names if not environment.get(name)]:
+        raise ConfigError(f"Missing environment variables: {', '.join(missing_names)}.")
 
 
 def parse_database_url(database_url: str) -> URL:

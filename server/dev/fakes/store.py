@@ -1,6 +1,7 @@
 import json
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import UTC, datetime
+from typing import Any
 
 from footing.integrations.store import (
     PRODUCT_IDS,
@@ -14,25 +15,30 @@ from footing.integrations.store import (
 class FakeStoreClient:
     """Accepts FakeBilling's receipt, which is the JSON text of one paid period.
 
-    Attributes:
-        overrides: Subscriptions by `store_id` that take precedence over a receipt's content, to
-            simulate a renewal or a refund.
+    Like a real store, it answers any receipt of a subscription with that subscription's latest
+    period.
     """
 
     is_available: bool = True
-    overrides: dict[str, StoreSubscription] = field(default_factory=dict)
-    acknowledged_store_ids: list[str] = field(default_factory=list)
+    subscriptions: dict[str, StoreSubscription] = field(default_factory=dict)
 
     def get_subscription(self, receipt: str) -> StoreSubscription:
         if not self.is_available:
             raise StoreUnavailableError("FakeStoreClient.is_available is False.")
-        subscription = parse_receipt(receipt)
-        if subscription.product_id not in PRODUCT_IDS:
-            raise InvalidReceiptError(f"productId {subscription.product_id!r} is unknown.")
-        return self.overrides.get(subscription.store_id, subscription)
+        period = parse_receipt(receipt)
+        if period.product_id not in PRODUCT_IDS:
+            raise InvalidReceiptError(f"productId {period.product_id!r} is unknown.")
+        latest_period = self.subscriptions.get(period.store_id)
+        if latest_period is None or period.starts_at > latest_period.starts_at:
+            self.subscriptions[period.store_id] = period
+        return self.subscriptions[period.store_id]
 
     def acknowledge_purchase(self, subscription: StoreSubscription) -> None:
-        self.acknowledged_store_ids.append(subscription.store_id)
+        self.update_subscription(subscription.store_id, needs_acknowledgement=False)
+
+    def update_subscription(self, store_id: str, **changes: Any) -> None:
+        """Change a subscription without a new receipt, as a renewal or a refund does."""
+        self.subscriptions[store_id] = replace(self.subscriptions[store_id], **changes)
 
 
 def parse_receipt(receipt: str) -> StoreSubscription:

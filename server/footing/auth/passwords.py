@@ -12,6 +12,8 @@ from gevent.threadpool import ThreadPool
 from marshmallow import ValidationError, fields, validate
 from zxcvbn.frequency_lists import FREQUENCY_LISTS
 
+from footing.api.fields import UNSTORABLE_CHARACTER_PATTERN
+
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 # Each running hash allocates 19 MiB, so the thread count bounds a worker's memory.
@@ -61,7 +63,7 @@ def _get_thread_pool() -> ThreadPool:
 
 
 def _validate_password_content(password: str) -> None:
-    if any(character == "\0" or "\ud800" <= character <= "\udfff" for character in password):
+    if UNSTORABLE_CHARACTER_PATTERN.search(password):
         raise ValidationError("Must not contain NUL or an unpaired surrogate.")
     if password.lower() in COMMON_PASSWORDS:
         raise ValidationError("Must not be a common password.")

@@ -12,12 +12,12 @@ class AppleKey:
 
     issuer_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key = field(repr=False)
 
     def sign_token(self, claims: dict[str, str], issued_at: datetime) -> str:
         return jwt.encode(
             {"iss": self.issuer_id, "iat": issued_at, "exp": issued_at + TOKEN_LIFETIME, **claims},
-            jwt.Key.load(self.private_key, "ES256"),
+            self.private_key,
             algorithm="ES256",
             headers={"kid": self.key_id},
         )

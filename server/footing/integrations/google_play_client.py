@@ -36,12 +36,17 @@ MAX_PERIOD_LENGTHS = {
 }
 
 
+@dataclass(frozen=True)
+class ServiceAccount:
+    email: str
+    token_url: str
+    private_key: jwt.Key = field(repr=False)
+
+
 @dataclass
 class GooglePlayClient:
-    """`service_account` is the content of the service account's JSON key file."""
-
     package_name: str
-    service_account: dict[str, str] = field(repr=False)
+    service_account: ServiceAccount
     clock: Clock
     api_url: str = "https://androidpublisher.googleapis.com"
     _access_token: str = field(default="", init=False, repr=False)
@@ -106,24 +111,23 @@ class GooglePlayClient:
         if now + ACCESS_TOKEN_EXPIRY_MARGIN < self._access_token_expires_at:
             return self._access_token
         claims = {
-            "iss": self.service_account["client_email"],
-            "aud": self.service_account["token_uri"],
+            "iss": self.service_account.email,
+            "aud": self.service_account.token_url,
             "scope": OAUTH_SCOPE,
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        signing_key = jwt.Key.load(self.service_account["private_key"], "RS256")
         response = requests.post(
-            self.service_account["token_uri"],
+            self.service_account.token_url,
             data={
                 "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-                "assertion": jwt.encode(claims, signing_key, "RS256"),
+                "assertion": jwt.encode(claims, self.service_account.private_key, "RS256"),
             },
             timeout=REQUEST_TIMEOUT_SECONDS,
         )
         response.raise_for_status()
         grant = response.json()
-        self._access_token = grant["access_token"]
+        self._access_token = str(grant["access_token"])
         self._access_token_expires_at = now + timedelta(seconds=grant["expires_in"])
         return self._access_token
 

@@ -1,8 +1,8 @@
+import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
 
 from footing.integrations.apple_key import AppleKey
-from tests.integrations.keys import serialize_private_key
 
 
 @pytest.fixture(scope="session")
@@ -22,4 +22,4 @@ def rsa_key():
 
 @pytest.fixture
 def apple_key(ec_key):
-    return AppleKey("issuer-1", "key-1", serialize_private_key(ec_key))
+    return AppleKey("issuer-1", "key-1", jwt.Key.load(ec_key, "ES256"))

@@ -4,13 +4,12 @@ import jwt
 import pytest
 
 from dev.fakes.clock import FakeClock
-from footing.integrations.google_play_client import GooglePlayClient
+from footing.integrations.google_play_client import GooglePlayClient, ServiceAccount
 from footing.integrations.store import (
     InvalidReceiptError,
     StoreSubscription,
     StoreUnavailableError,
 )
-from tests.integrations.keys import serialize_private_key
 
 PURCHASES_PATH = "/androidpublisher/v3/applications/app.footing/purchases"
 SUBSCRIPTION_PATH = f"{PURCHASES_PATH}/subscriptionsv2/tokens/token-1"
@@ -40,11 +39,9 @@ def store_client(httpserver, rsa_key):
     httpserver.expect_request("/token", method="POST").respond_with_json(
         {"access_token": "access-1", "expires_in": 3600}
     )
-    service_account = {
-        "client_email": "footing@example.com",
-        "private_key": serialize_private_key(rsa_key),
-        "token_uri": httpserver.url_for("/token"),
-    }
+    service_account = ServiceAccount(
+        "footing@example.com", httpserver.url_for("/token"), jwt.Key.load(rsa_key, "RS256")
+    )
     return GooglePlayClient(
         "app.footing",
         service_account,

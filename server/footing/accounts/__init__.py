@@ -1,0 +1,1 @@
+"""Changing an account's credentials, and deleting the account."""

@@ -1,0 +1,1 @@
+"""The push tokens of signed-in devices."""

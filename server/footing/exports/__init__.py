@@ -1,0 +1,1 @@
+"""Downloadable copies of a user's data."""

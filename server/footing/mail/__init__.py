@@ -1,0 +1,1 @@
+"""The e-mails that the server sends about an account."""

@@ -1,0 +1,1 @@
+"""Store subscriptions and the entitlement that they grant."""

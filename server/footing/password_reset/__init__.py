@@ -1,0 +1,1 @@
+"""Setting a new password with an e-mailed code."""

@@ -1,0 +1,1 @@
+"""Single-use codes that prove control of an account's e-mail address."""
