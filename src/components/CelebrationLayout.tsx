@@ -41,7 +41,7 @@ export function CelebrationLayout({
       <Text variant="label" color="success" align="center" style={tw`mt-4`}>
         {overline}
       </Text>
-      <Text variant="title" align="center">
+      <Text variant="title" align="center" style={tw`px-3`}>
         {title}
       </Text>
       <Text color="textSecondary" align="center">

@@ -10,8 +10,9 @@ import {
 import {Screen} from './Screen';
 import {ScreenBody} from './ScreenBody';
 
-/** Windows shorter than this get the artwork at its minimum height. */
+/** Windows shorter than this give the artwork a smaller share. */
 const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_SCALE = 0.8;
 
 interface LandscapeScreenProps extends PropsWithChildren {
   stoneCount?: number;
@@ -34,10 +35,9 @@ export function LandscapeScreen({
 
   const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH);
   const minHeight = insets.top + width * MIN_LANDSCAPE_HEIGHT_PER_WIDTH;
-  const preferredHeight =
-    windowSize.height < SHORT_WINDOW_HEIGHT
-      ? 0
-      : windowSize.height * heightRatio;
+  const scale =
+    windowSize.height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_SCALE : 1;
+  const preferredHeight = windowSize.height * heightRatio * scale;
   const height = Math.round(Math.max(minHeight, preferredHeight));
 
   return (

@@ -25,7 +25,9 @@ function SwitchIndicator({
         isOn ? 'bg-primary' : 'bg-outline',
         isDisabled && 'opacity-40',
       )}>
-      <Animated.View style={[tw`size-6 rounded-full bg-card`, thumbStyle]} />
+      <Animated.View
+        style={[tw`size-6 rounded-full bg-onPrimary`, thumbStyle]}
+      />
     </View>
   );
 }

@@ -1,14 +1,12 @@
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext, useState, type ComponentType, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {useContext, useState} from 'react';
+import {TextInput, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {MAX_FONT_SCALE, TYPE_SCALE} from '../theme/tokens';
 import {FieldCaption, type FieldCaptionProps} from './FieldCaption';
 import {IconButton} from './IconButton';
 import {IsInsideSheetContext} from './Sheet';
+import {SheetTextInput, type InputProps} from './SheetTextInput';
 import {Text} from './Text';
-
-type InputProps = TextInputProps & {ref?: Ref<TextInput>};
 
 export interface TextFieldProps
   extends
@@ -20,9 +18,6 @@ export interface TextFieldProps
   /** The minimum height of a `multiline` field, in lines. */
   minLineCount?: number;
 }
-
-// The library declares its ref as gesture-handler's wrapper; it is a TextInput.
-const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 
 const PASSWORD_PROPS = {autoCapitalize: 'none', autoCorrect: false} as const;
 const VERTICAL_PADDING = 12;

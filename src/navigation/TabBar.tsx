@@ -81,7 +81,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         tw`border-t border-border bg-card`,
         {paddingBottom: Math.max(insets.bottom, 8)},
       ]}>
-      <View role="tablist" style={tw`content-column flex-row`}>
+      <View role="tablist" style={tw`content-column flex-row px-1`}>
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
