@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {Button} from '../../../components/Button';
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {showErrorToast} from '../../../components/showErrorToast';
+import {useMemberSession} from '../../../context/MemberSessionContext';
+import {useSessionManager} from '../../../context/SessionContext';
+import type {SyncEngine} from '../../../services/sync/SyncEngine';
+import {describeUnsyncedData} from './unsyncedData';
+
+const SYNC_TIMEOUT_MS = 3_000;
+
+/** Resolves when a sync succeeds, fails or exceeds `SYNC_TIMEOUT_MS`. */
+function attemptSync(syncEngine: SyncEngine): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+    syncEngine
+      .syncNow()
+      .then(resolve, () => resolve())
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** Syncs, asks before discarding anything that is still unsynced, and signs out. */
+export function SignOutButton() {
+  const sessionManager = useSessionManager();
+  const session = useMemberSession();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [warning, setWarning] = useState<string | null>(null);
+
+  async function signOut() {
+    setWarning(null);
+    await sessionManager.signOut(session).catch(showErrorToast);
+  }
+
+  async function requestSignOut() {
+    setIsSigningOut(true);
+    const {pendingMutations, pendingReceipt} = session.store.getState();
+    if (pendingMutations.length > 0 || pendingReceipt) {
+      await attemptSync(session.syncEngine);
+    }
+    const description = describeUnsyncedData(session.store.getState());
+    if (description) {
+      setWarning(description);
+    } else {
+      await signOut();
+    }
+    setIsSigningOut(false);
+  }
+
+  return (
+    <>
+      <Button
+        title="Sign out"
+        variant="text"
+        isLoading={isSigningOut}
+        onPress={requestSignOut}
+      />
+      <ConfirmDialog
+        isOpen={warning !== null}
+        title="Not everything has synced"
+        message={warning ?? ''}
+        confirmLabel="Sign out anyway"
+        cancelLabel="Stay signed in"
+        isDestructive
+        onConfirm={signOut}
+        onCancel={() => setWarning(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type {MemberState} from '../../../services/storage/memberState';
+import {formatCount} from '../../../utils/formatters';
+
+/** Returns a warning that lists what signing out erases, or null if nothing is lost. */
+export function describeUnsyncedData({
+  pendingMutations,
+  rejectedMutations,
+  pendingReceipt,
+}: MemberState): string | null {
+  const changeCount = pendingMutations.length + rejectedMutations.length;
+  const sentences: string[] = [];
+  if (changeCount > 0) {
+    sentences.push(
+      `Signing out now erases ${formatCount(changeCount, 'change')} saved only on this phone.`,
+    );
+  }
+  if (pendingMutations.length > 0) {
+    sentences.push('Stay signed in and Footing will sync as soon as it can.');
+  }
+  if (rejectedMutations.length > 0) {
+    sentences.push('You can review what your account couldn’t accept first.');
+  }
+  if (pendingReceipt) {
+    sentences.push(
+      'Your purchase hasn’t reached your account yet. If you sign out, choose Restore purchases when you’re back.',
+    );
+  }
+  return sentences.length > 0 ? sentences.join(' ') : null;
+}
