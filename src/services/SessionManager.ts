@@ -29,6 +29,17 @@ export type SessionState =
   /** `email` is the address of the session that ended. */
   | {status: 'signedOut'; reason?: SessionEndReason; email?: string | null};
 
+export type SessionServices = Pick<
+  Services,
+  | 'billing'
+  | 'clock'
+  | 'credentialStore'
+  | 'httpClient'
+  | 'locale'
+  | 'push'
+  | 'storage'
+>;
+
 interface PasswordLogin {
   email: string;
   password: string;
@@ -39,7 +50,7 @@ export class SessionManager extends ObservableState<SessionState> {
   readonly authApi: AuthApi;
   private readonly transitionMutex = new Mutex();
 
-  constructor(private readonly services: Services) {
+  constructor(private readonly services: SessionServices) {
     super({status: 'loading'});
     this.authApi = createAuthApi(services.httpClient);
   }
