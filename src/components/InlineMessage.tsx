@@ -49,7 +49,7 @@ export function InlineMessage({
         {onAction && (
           <Touchable
             onPress={() => onAction()}
-            style={tw`-mt-1 justify-center self-start`}>
+            style={tw`-mt-1 self-start py-3`}>
             <Text variant="action" color={foreground}>
               {actionLabel}
             </Text>

@@ -4,6 +4,9 @@ import {useTheme} from '../context/ThemeContext';
 import {FONTS} from '../theme/tokens';
 import {Text} from './Text';
 
+/** The largest scale at which a label fits a third of a 320-point screen. */
+const MAX_LABEL_SCALE = 1.5;
+
 interface PickerColumnProps {
   label: string;
   options: string[];
@@ -24,7 +27,9 @@ export function PickerColumn({
   });
   return (
     <View style={tw`flex-1 gap-1.5`}>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </Text>
       <View style={tw`overflow-hidden rounded-field bg-background pr-1`}>
         <Picker
           accessibilityLabel={label}

@@ -16,7 +16,7 @@ export function TabHeader({title, overline, headerRight}: TabHeaderProps) {
   const {tw} = useTheme();
   return (
     <View
-      style={tw`min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 pt-2`}>
+      style={tw`min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1 pt-2`}>
       <View style={tw`max-w-full`}>
         {overline ? (
           <Text variant="caption" color="textSecondary">
