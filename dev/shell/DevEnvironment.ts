@@ -2,6 +2,7 @@ import axios, {type AxiosInstance} from 'axios';
 import type {Reminder} from '../../src/domain/reminders';
 import type {KeyValueStorage} from '../../src/services/device';
 import type {Services} from '../../src/services/Services';
+import {MemberStore} from '../../src/services/storage/MemberStore';
 import {
   createDemoAccount,
   createSession,
@@ -90,14 +91,23 @@ export class DevEnvironment {
     this.restartEvents.emit();
   }
 
+  /** Erases the previous account's local data, which would fill localStorage. */
   async signInToDemoAccount(profile: DemoProfile): Promise<Login> {
-    const timezone = this.services.locale.getTimezone();
+    const {credentialStore, locale, storage} = this.services;
+    const previousCredentials = await credentialStore.readCredentials();
     const login = await createDemoAccount(
       this.demoHttpClient,
       profile,
-      timezone,
+      locale.getTimezone(),
     );
     await this.signIn(login);
+    if (previousCredentials) {
+      const memberStore = await MemberStore.open(
+        storage,
+        previousCredentials.userId,
+      );
+      await memberStore.eraseData();
+    }
     return login;
   }
 
