@@ -1,5 +1,7 @@
 import {Overlay} from '@rneui/themed';
+import {useContext} from 'react';
 import {ScrollView, View} from 'react-native';
+import {IsAppCoveredContext} from '../context/AppCoverContext';
 import {useTheme} from '../context/ThemeContext';
 import {Button} from './Button';
 import {Text} from './Text';
@@ -30,7 +32,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const {tw} = useTheme();
-  if (!isOpen) {
+  const isAppCovered = useContext(IsAppCoveredContext);
+  if (!isOpen || isAppCovered) {
     return null;
   }
   return (

@@ -11,6 +11,7 @@ import {ChangeEmailScreen} from '../screens/main/account/ChangeEmailScreen';
 import {ChangePasswordScreen} from '../screens/main/account/ChangePasswordScreen';
 import {DataExportScreen} from '../screens/main/account/DataExportScreen';
 import {DeleteAccountScreen} from '../screens/main/account/DeleteAccountScreen';
+import {SetPasswordScreen} from '../screens/main/account/SetPasswordScreen';
 import {SupportScreen} from '../screens/main/account/SupportScreen';
 import {HabitPickerScreen} from '../screens/main/habits/HabitPickerScreen';
 import {HabitSetupScreen} from '../screens/main/habits/HabitSetupScreen';
@@ -69,6 +70,7 @@ export function MemberNavigator() {
         <Stack.Screen name="Subscribe" component={SubscribeScreen} />
         <Stack.Screen name="DataExport" component={DataExportScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
         <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Support" component={SupportScreen} />

@@ -8,6 +8,7 @@ import {MembershipProvider} from '../context/MembershipContext';
 import {useServices} from '../context/ServicesContext';
 import {useSessionState} from '../context/SessionContext';
 import {FirstSyncScreen} from '../screens/launch/FirstSyncScreen';
+import {AppLockGuard} from '../screens/lock/AppLockGuard';
 import {AuthNavigator} from './AuthNavigator';
 import {MemberNavigator} from './MemberNavigator';
 
@@ -51,7 +52,9 @@ export function RootNavigator() {
     case 'signedIn':
       return (
         <MemberSessionProvider session={state.session}>
-          <MemberRoot />
+          <AppLockGuard>
+            <MemberRoot />
+          </AppLockGuard>
         </MemberSessionProvider>
       );
   }

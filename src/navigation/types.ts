@@ -42,6 +42,7 @@ export type MemberStackParams = {
   Subscribe: undefined;
   DataExport: undefined;
   ChangePassword: undefined;
+  SetPassword: {email: string};
   ChangeEmail: undefined;
   DeleteAccount: undefined;
   Support: undefined;
