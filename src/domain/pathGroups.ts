@@ -46,17 +46,13 @@ export function groupPathBySection(
     .sort((left, right) => left.order - right.order);
 }
 
-export interface WeeklyLesson extends PathLesson {
-  /** Counts unlock dates from 1, so weeks without access are not numbered. */
-  weekNumber: number;
-}
-
 export interface PathPeriod {
   /** The unlock date of the period's first lesson. */
   startDate: LocalDate;
+  /** Counts unlock dates from 1, so weeks without access are not numbered. */
   firstWeekNumber: number;
   lastWeekNumber: number;
-  lessons: WeeklyLesson[];
+  lessons: PathLesson[];
 }
 
 function getMonth(date: LocalDate): string {
@@ -89,7 +85,7 @@ export function groupPathByPeriod(
       periods.push(period);
     }
     period.lastWeekNumber = weekNumber;
-    period.lessons.push({...lesson, weekNumber});
+    period.lessons.push(lesson);
   }
   return periods;
 }
