@@ -9,9 +9,8 @@ import {
 } from './illustrations/Landscape';
 import {Screen} from './Screen';
 import {ScreenBody} from './ScreenBody';
+import {useIsShortWindow} from './useIsShortWindow';
 
-/** Windows shorter than this give the artwork a smaller share. */
-const SHORT_WINDOW_HEIGHT = 700;
 const SHORT_WINDOW_SCALE = 0.8;
 
 interface LandscapeScreenProps extends PropsWithChildren {
@@ -35,8 +34,7 @@ export function LandscapeScreen({
 
   const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH);
   const minHeight = insets.top + width * MIN_LANDSCAPE_HEIGHT_PER_WIDTH;
-  const scale =
-    windowSize.height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_SCALE : 1;
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
   const preferredHeight = windowSize.height * heightRatio * scale;
   const height = Math.round(Math.max(minHeight, preferredHeight));
 

@@ -12,6 +12,8 @@ interface OptionCardProps {
   value?: string;
   isSelected: boolean;
   isDisabled?: boolean;
+  /** Reduces the minimum height, for a long list in a short window. */
+  isCompact?: boolean;
   onPress(): void;
 }
 
@@ -22,6 +24,7 @@ export function OptionCard({
   value,
   isSelected,
   isDisabled,
+  isCompact = false,
   onPress,
 }: OptionCardProps) {
   const {tw} = useTheme();
@@ -33,12 +36,14 @@ export function OptionCard({
       disabled={isDisabled}
       onPress={() => onPress()}
       style={tw.style(
-        'min-h-14.5 items-center gap-3 rounded-button',
+        'items-center gap-3 rounded-button',
+        isCompact ? 'min-h-11' : 'min-h-14.5',
         value ? 'flex-row' : 'flex-row-reverse',
         // The padding offsets the border width, so selection moves no content.
         isSelected
           ? 'border-2 border-primary bg-primaryTint px-3.75 py-2.75'
           : 'border border-border bg-card px-4 py-3',
+        isCompact && (isSelected ? 'py-1.75' : 'py-2'),
       )}>
       <Icon
         name={isSelected ? 'check-circle' : 'circle-outline'}

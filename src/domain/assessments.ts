@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import type {Area, Assessment} from '../types/api';
 
-const RETAKE_INTERVAL_DAYS = 90;
+export const RETAKE_INTERVAL_DAYS = 90;
 
 /** Returns `assessments` newest first. */
 export function sortAssessments(

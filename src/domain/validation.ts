@@ -61,3 +61,9 @@ export const newPasswordSchema = v.pipe(
   v.minCodePoints(8, 'Use at least 8 characters.'),
   v.maxCodePoints(128, 'Keep it to 128 characters or fewer.'),
 );
+
+export const resetCodeSchema = v.pipe(
+  storableText,
+  v.transform(text => text.replace(/[\s.-]/g, '')),
+  v.length(6, 'Enter the 6 digits from the e-mail.'),
+);
