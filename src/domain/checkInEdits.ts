@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import type {CheckIn} from '../types/api';
+import {createTextSchema} from './validation';
+
+/** A check-in's editable fields, as a form holds them. */
+export interface CheckInValues {
+  mood: number | null;
+  note: string;
+}
+
+export interface CheckInEdit extends CheckInValues {
+  /** The stored values that the edit started from. */
+  base: CheckInValues;
+}
+
+export function createCheckInSchema(noteMaxLength: number) {
+  return v.object({
+    mood: v.nullable(v.number()),
+    note: createTextSchema(noteMaxLength),
+  });
+}
+
+export function getCheckInValues({mood, note}: CheckIn): CheckInValues {
+  return {mood, note: note ?? ''};
+}
+
+export function areValuesEqual(
+  left: CheckInValues,
+  right: CheckInValues,
+): boolean {
+  return left.mood === right.mood && left.note.trim() === right.note.trim();
+}
+
+/** Returns true if saving `edit` would overwrite a change made since `base`. */
+export function hasEditConflict(
+  edit: CheckInEdit,
+  stored: CheckInValues,
+): boolean {
+  return !areValuesEqual(stored, edit.base) && !areValuesEqual(stored, edit);
+}
+
+function mergeNotes({base, note}: CheckInEdit, storedNote: string): string {
+  const editedNote = note.trim();
+  if (editedNote === base.note || editedNote === storedNote) {
+    return storedNote;
+  }
+  const addedText = storedNote.startsWith(base.note)
+    ? storedNote.slice(base.note.length).trim()
+    : storedNote;
+  return [editedNote, addedText].filter(Boolean).join('\n');
+}
+
+/** A three-way merge that keeps both sides' text, and the edited mood if any. */
+export function mergeEdit(
+  edit: CheckInEdit,
+  stored: CheckInValues,
+): CheckInEdit {
+  return {
+    base: stored,
+    mood: edit.mood === edit.base.mood ? stored.mood : edit.mood,
+    note: mergeNotes(edit, stored.note),
+  };
+}

@@ -1,0 +1,33 @@
+import type {FormikProps} from 'formik';
+import {FormField} from '../../../components/FormField';
+import type {CheckInValues} from '../../../domain/checkInEdits';
+import {MoodPicker} from './MoodPicker';
+
+interface CheckInFieldsProps<Values> {
+  form: FormikProps<Values>;
+  noteMaxLength: number;
+}
+
+export function CheckInFields<Values extends CheckInValues>({
+  form,
+  noteMaxLength,
+}: CheckInFieldsProps<Values>) {
+  return (
+    <>
+      <MoodPicker
+        value={form.values.mood}
+        onChange={mood => form.setFieldValue('mood', mood)}
+      />
+      <FormField
+        form={form}
+        name="note"
+        label="Private note"
+        placeholder="Anything on your mind"
+        hint="Never shared"
+        hintIcon="lock-outline"
+        characterLimit={noteMaxLength}
+        multiline
+      />
+    </>
+  );
+}

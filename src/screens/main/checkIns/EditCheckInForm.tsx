@@ -1,0 +1,100 @@
+import {View} from 'react-native';
+import * as v from 'valibot';
+import {Button} from '../../../components/Button';
+import {InlineMessage} from '../../../components/InlineMessage';
+import {showToast} from '../../../components/Toast';
+import {useEnqueueMutation} from '../../../context/MemberSessionContext';
+import {useTheme} from '../../../context/ThemeContext';
+import {useDraftForm} from '../../../context/useDraftForm';
+import {
+  areValuesEqual,
+  createCheckInSchema,
+  getCheckInValues,
+  hasEditConflict,
+  mergeEdit,
+} from '../../../domain/checkInEdits';
+import {getNoteMaxLength} from '../../../domain/validation';
+import type {CheckIn} from '../../../types/api';
+import {CheckInFields} from './CheckInFields';
+import {getEditDraftKey} from './draftKeys';
+
+/** `base` is a form value so that the draft keeps it. */
+function createEditSchema(noteMaxLength: number) {
+  return v.object({
+    ...createCheckInSchema(noteMaxLength).entries,
+    base: v.object({mood: v.nullable(v.number()), note: v.string()}),
+  });
+}
+
+interface EditCheckInFormProps {
+  checkIn: CheckIn;
+  onSaved(): void;
+  onCancel(): void;
+}
+
+export function EditCheckInForm({
+  checkIn,
+  onSaved,
+  onCancel,
+}: EditCheckInFormProps) {
+  const {tw} = useTheme();
+  const enqueueMutation = useEnqueueMutation();
+  const {localDate} = checkIn;
+  const stored = getCheckInValues(checkIn);
+  const noteMaxLength = getNoteMaxLength(checkIn.note);
+  const {formik, submitForm, submitError, clearDraft} = useDraftForm(
+    getEditDraftKey(localDate),
+    {
+      schema: createEditSchema(noteMaxLength),
+      initialValues: {...stored, base: stored},
+      async onSubmit({mood, note}) {
+        await enqueueMutation({
+          type: 'checkIn.update',
+          localDate,
+          mood,
+          note: note || null,
+        });
+        showToast('Check-in updated.');
+        onSaved();
+      },
+    },
+  );
+  const edit = formik.values;
+  const hasConflict = hasEditConflict(edit, stored);
+
+  function discardEdit() {
+    clearDraft();
+    onCancel();
+  }
+
+  return (
+    <>
+      <CheckInFields form={formik} noteMaxLength={noteMaxLength} />
+      {hasConflict && (
+        <InlineMessage
+          variant="info"
+          icon="cellphone-link"
+          message="This check-in has changed on another device. Combine the two versions, then save."
+          actionLabel="Combine them"
+          onAction={() => formik.setValues(mergeEdit(edit, stored))}
+        />
+      )}
+      <InlineMessage message={submitError} />
+      <View style={tw`flex-row flex-wrap-reverse gap-2`}>
+        <Button
+          title={areValuesEqual(edit, edit.base) ? 'Cancel' : 'Discard'}
+          variant="tinted"
+          onPress={discardEdit}
+          style={tw`min-w-26 grow`}
+        />
+        <Button
+          title="Save changes"
+          isLoading={formik.isSubmitting}
+          isDisabled={hasConflict}
+          onPress={submitForm}
+          style={tw`max-w-full grow-3`}
+        />
+      </View>
+    </>
+  );
+}
