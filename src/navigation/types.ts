@@ -7,6 +7,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type {StreakMilestone} from '../domain/streakMilestones';
 
 export type AuthStackParams = {
   Welcome: undefined;
@@ -32,7 +33,7 @@ export type MemberStackParams = {
   Report: {assessmentId: string; isNew: boolean};
   PastReports: undefined;
   StageCelebration: {assessmentId: string};
-  StreakCelebration: {dayCount: number};
+  StreakCelebration: {dayCount: StreakMilestone};
   /** `lessonId` is the lesson that finished the section. */
   SectionCelebration: {lessonId: string};
   Lesson: {lessonId: string};
