@@ -55,3 +55,20 @@ export function getWeekStart(date: LocalDate): LocalDate {
 export function listDates(start: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({length: dayCount}, (_, index) => addDays(start, index));
 }
+
+/** Includes both `firstDate` and `lastDate`. */
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+export function isDateInRange(date: LocalDate, range: DateRange): boolean {
+  return range.firstDate <= date && date <= range.lastDate;
+}
+
+export function clampDate(date: LocalDate, range: DateRange): LocalDate {
+  if (date < range.firstDate) {
+    return range.firstDate;
+  }
+  return date > range.lastDate ? range.lastDate : date;
+}

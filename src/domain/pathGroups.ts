@@ -1,5 +1,6 @@
 import type {Area, Section} from '../types/api';
 import {getLocalDate, type LocalDate} from './dates';
+import {getMonthIndex} from './months';
 import type {PathLesson} from './path';
 import type {Snapshot} from './snapshot';
 
@@ -55,10 +56,6 @@ export interface PathPeriod {
   lessons: PathLesson[];
 }
 
-function getMonth(date: LocalDate): string {
-  return date.slice(0, 7);
-}
-
 /** Splits `path`, in order, into week 1 and then one period for each month. */
 export function groupPathByPeriod(
   path: PathLesson[],
@@ -74,7 +71,7 @@ export function groupPathByPeriod(
     if (
       !period ||
       (period.firstWeekNumber === 1 && weekNumber > 1) ||
-      getMonth(period.startDate) !== getMonth(unlockDate)
+      getMonthIndex(period.startDate) !== getMonthIndex(unlockDate)
     ) {
       period = {
         startDate: unlockDate,

@@ -47,6 +47,12 @@ export class MemberStore extends ObservableState<MemberState> {
     });
   }
 
+  listDraftKeys(): string[] {
+    return Object.keys(this.drafts).filter(
+      key => this.drafts[key] !== undefined,
+    );
+  }
+
   getDraft(key: string): unknown {
     return this.drafts[key];
   }
