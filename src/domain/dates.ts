@@ -29,8 +29,10 @@ export function getInstant(
   return moment.tz(`${date}T${time}`, timezone).valueOf();
 }
 
+/** Avoids moment, because a calendar calls it for each of its days. */
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  const time = Date.parse(date) + dayCount * MS_PER_UTC_DAY;
+  return new Date(time).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the days since 1970-01-01, cheaply enough for a whole history. */
@@ -44,7 +46,7 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
 
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return moment.utc(date).isoWeekday() - 1;
+  return (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
 }
 
 /** Returns the Monday of the week that contains `date`. */
@@ -60,6 +62,12 @@ export function listDates(start: LocalDate, dayCount: number): LocalDate[] {
 export interface DateRange {
   firstDate: LocalDate;
   lastDate: LocalDate;
+}
+
+/** Returns Monday to Sunday of the week that contains `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const firstDate = getWeekStart(date);
+  return {firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1)};
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {

@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import {DAYS_PER_WEEK, getWeekday, type LocalDate} from './dates';
+import {addDays, DAYS_PER_WEEK, getWeekday, type LocalDate} from './dates';
 
 /** A calendar month as `year * 12 + month - 1`, so adjacent months differ by 1. */
 export type MonthIndex = number;
@@ -22,9 +21,14 @@ export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8));
 }
 
-/** Counts the Monday-to-Sunday weeks that overlap the month: 4, 5 or 6. */
+/** Returns the row of `date` in its month's Monday-to-Sunday grid, from 0. */
+export function getWeekRowIndex(date: LocalDate): number {
+  const firstWeekday = getWeekday(getMonthStart(getMonthIndex(date)));
+  return Math.floor((firstWeekday + getDayOfMonth(date) - 1) / DAYS_PER_WEEK);
+}
+
+/** Counts the rows of the month's grid: 4, 5 or 6. */
 export function countWeeksInMonth(monthIndex: MonthIndex): number {
-  const monthStart = getMonthStart(monthIndex);
-  const dayCount = moment.utc(monthStart).daysInMonth();
-  return Math.ceil((getWeekday(monthStart) + dayCount) / DAYS_PER_WEEK);
+  const monthEnd = addDays(getMonthStart(monthIndex + 1), -1);
+  return getWeekRowIndex(monthEnd) + 1;
 }

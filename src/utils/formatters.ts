@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import type {LocalDate} from '../domain/dates';
+import type {DateRange, LocalDate} from '../domain/dates';
 
 export interface FormatterSettings {
   region: string;
@@ -47,11 +47,18 @@ export function createFormatters({
         : formatWithYear(date);
   }
 
+  const shortDateOptions = {day: 'numeric', month: 'short'} as const;
+  const formatShortDate = createDayFormatter(shortDateOptions);
+  const formatRangeStart = createDateFormatter(region, shortDateOptions);
+
   return {
     /** 14 January */
     formatDate: createDayFormatter({day: 'numeric', month: 'long'}),
     /** 14 Jan */
-    formatShortDate: createDayFormatter({day: 'numeric', month: 'short'}),
+    formatShortDate,
+    /** 11 Jan to 17 Jan */
+    formatDateRange: ({firstDate, lastDate}: DateRange): string =>
+      `${formatRangeStart(firstDate)} to ${formatShortDate(lastDate)}`,
     /** Thursday 14 January */
     formatFullDate: createDayFormatter({
       weekday: 'long',

@@ -1,7 +1,7 @@
 import {AccessibilityInfo, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useFormatters} from '../../context/TimeContext';
-import type {DateRange} from '../../domain/dates';
+import type {DateRange, LocalDate} from '../../domain/dates';
 import {
   getMonthIndex,
   getMonthStart,
@@ -19,6 +19,8 @@ interface MonthCalendarProps {
   monthIndex: MonthIndex;
   /** Only the months that overlap `range` can be reached. */
   range: DateRange;
+  /** A date of this month whose week is highlighted. */
+  highlightedDate?: LocalDate;
   onMonthChange(monthIndex: MonthIndex): void;
   /** Returns a `DayButton`. */
   renderDay: DayRenderer;
@@ -28,6 +30,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({
   monthIndex,
   range,
+  highlightedDate,
   onMonthChange,
   renderDay,
 }: MonthCalendarProps) {
@@ -90,6 +93,7 @@ export function MonthCalendar({
           monthIndex={monthIndex}
           previousIndex={previousIndex}
           nextIndex={nextIndex}
+          highlightedDate={highlightedDate}
           onMonthChange={changeMonth}
         />
       </DayRendererContext>

@@ -6,14 +6,14 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from '../../context/ThemeContext';
+import type {LocalDate} from '../../domain/dates';
 import {countWeeksInMonth, type MonthIndex} from '../../domain/months';
 import {useLayoutSize} from '../useLayoutSize';
 import {DAY_HEIGHT} from './DayButton';
-import {MonthGrid} from './MonthGrid';
+import {MonthPage} from './MonthPage';
 
 const TIMING = {duration: 240, easing: Easing.out(Easing.cubic)};
 /** The first axis to move this many points decides between paging and scrolling. */
@@ -23,34 +23,13 @@ const PROJECTION_SECONDS = 0.25;
 /** The fraction of a page that can be dragged beyond the first or last month. */
 const MAX_OVERSCROLL = 0.08;
 
-interface MonthPageProps {
-  monthIndex: MonthIndex;
-  isCurrent: boolean;
-  /** The fractional month index at the pager's left edge. */
-  position: SharedValue<number>;
-  width: number;
-}
-
-function MonthPage({monthIndex, isCurrent, position, width}: MonthPageProps) {
-  const {tw} = useTheme();
-  const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: (monthIndex - position.get()) * width}],
-  }));
-  return (
-    <Animated.View
-      aria-hidden={!isCurrent}
-      style={[tw`absolute inset-x-0 top-0`, offsetStyle]}>
-      <MonthGrid monthIndex={monthIndex} />
-    </Animated.View>
-  );
-}
-
 interface MonthPagerProps {
   monthIndex: MonthIndex;
   /** Equal to `monthIndex` in the first month. */
   previousIndex: MonthIndex;
   /** Equal to `monthIndex` in the last month. */
   nextIndex: MonthIndex;
+  highlightedDate: LocalDate | undefined;
   onMonthChange(monthIndex: MonthIndex): void;
 }
 
@@ -59,6 +38,7 @@ export function MonthPager({
   monthIndex,
   previousIndex,
   nextIndex,
+  highlightedDate,
   onMonthChange,
 }: MonthPagerProps) {
   const {tw} = useTheme();
@@ -119,6 +99,7 @@ export function MonthPager({
             key={index}
             monthIndex={index}
             isCurrent={index === monthIndex}
+            highlightedDate={highlightedDate}
             position={position}
             width={width}
           />

@@ -19,7 +19,7 @@ export function DeleteWinDialog({win, onClose}: DeleteWinDialogProps) {
     onClose();
     clearDraft();
     enqueueMutation({type: 'win.delete', winId: win.id}).then(
-      () => showToast('Win deleted'),
+      () => showToast('Win deleted.'),
       showErrorToast,
     );
   }

@@ -36,7 +36,9 @@ export function useWinForm(winId: string | undefined, onSaved: () => void) {
         date: clampDate(date ?? today, getWinDateRange(today)),
       });
       haptics.playFeedback('success');
-      showToast(win ? 'Win updated' : 'Added to your wins');
+      showToast(win ? 'Win updated.' : 'Added to your wins.');
+      // The Wins screen reads the drafts as soon as the sheet closes.
+      form.clearDraft();
       onSaved();
     },
   });
