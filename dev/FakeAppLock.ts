@@ -14,6 +14,6 @@ export class FakeAppLock implements AppLock {
 
   async authenticateUser(): Promise<boolean> {
     this.promptCount += 1;
-    return this.outcome === 'succeed';
+    return this.outcome !== 'fail';
   }
 }
