@@ -1,8 +1,14 @@
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {View, type ScrollViewProps} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {useTheme} from '../context/ThemeContext';
 import type {Surface} from './Screen';
@@ -22,6 +28,7 @@ export interface ScreenBodyProps extends PropsWithChildren {
   /** Pinned above the keyboard. With large text it scrolls after the content. */
   footer?: ReactNode;
   onScroll?: ScrollViewProps['onScroll'];
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content and a footer, both kept clear of the keyboard. */
@@ -29,6 +36,7 @@ export function ScreenBody({
   surface,
   footer,
   onScroll,
+  scrollRef,
   children,
 }: ScreenBodyProps) {
   const {tw} = useTheme();
@@ -49,6 +57,7 @@ export function ScreenBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={CAPTION_CLEARANCE + actionClearance}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
