@@ -10,3 +10,5 @@ worker_class = "gevent"
 worker_connections = 4000
 # Longer than a proxy's usual 60-second idle timeout, so that the proxy closes a connection first.
 keepalive = 75
+# Signals control the server, so it needs no control socket and no writable home directory.
+control_socket_disable = True

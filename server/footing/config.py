@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping
 from typing import Any
 
+import jwt
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -38,12 +39,15 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
 
     redis_url = environment.get("REDIS_URL")
+    redis_key_prefix = environment.get("REDIS_KEY_PREFIX") or "footing"
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "SYNC_EPOCH": _parse_integer(environment, "SYNC_EPOCH", default=1),
         "REDIS_URL": redis_url,
+        "REDIS_KEY_PREFIX": redis_key_prefix,
         "SUPPORT_EMAIL": environment.get("SUPPORT_EMAIL"),
         "RATELIMIT_ENABLED": True,
+        "RATELIMIT_KEY_PREFIX": redis_key_prefix,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "SQLALCHEMY_DATABASE_URI": parse_database_url(environment["DATABASE_URL"]),
@@ -59,6 +63,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
                 "options": POSTGRESQL_OPTIONS,
             },
         },
+        "JWT_SECRET_KEY": jwt.Key.from_secret(environment["SECRET_KEY"], "HS256"),
         # The session row decides when a token expires. The leeway covers clock skew in `iat`.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         "JWT_DECODE_LEEWAY": 60,

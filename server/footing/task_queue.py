@@ -45,6 +45,7 @@ def init_task_queue(app: Flask) -> None:
         # A request must not wait for an unreachable broker.
         task_publish_retry=False,
         broker_transport_options={
+            "global_keyprefix": f"{app.config['REDIS_KEY_PREFIX']}:",
             "max_retries": 0,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,

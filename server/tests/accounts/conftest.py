@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def mailer(integrations):
+    return integrations.mailer
