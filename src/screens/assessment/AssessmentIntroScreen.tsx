@@ -1,10 +1,10 @@
-import {View} from 'react-native';
 import {StackScreen} from '../../components/StackScreen';
 import {useMemberData} from '../../context/MemberDataContext';
 import {useTheme} from '../../context/ThemeContext';
 import type {MemberScreenProps} from '../../navigation/types';
 import {formatCount} from '../../utils/formatters';
 import {AssessmentHeading} from './AssessmentHeading';
+import {FramedStageIllustration} from './FramedStageIllustration';
 import {AccountMenu} from './intro/AccountMenu';
 import {FocusAreaGrid} from './intro/FocusAreaGrid';
 import {IntroFooter} from './intro/IntroFooter';
@@ -26,20 +26,20 @@ export function AssessmentIntroScreen({
     <StackScreen
       onBack={isRetake ? navigation.goBack : undefined}
       headerRight={!isRetake && <AccountMenu />}
-      contentStyle={tw`justify-center pt-0`}
+      contentStyle={tw`justify-center gap-5 pt-0`}
       footer={<IntroFooter onStart={() => navigation.navigate('Questions')} />}>
-      <View style={tw`gap-5`}>
-        <AssessmentHeading
-          stage={latestAssessment?.stage ?? 1}
-          title={
-            isRetake
-              ? 'Let’s see where you are now'
-              : 'Let’s find your starting point'
-          }
-          message={`${lengthText} Any honest answer is a good one.`}
-        />
-        <FocusAreaGrid />
-      </View>
+      <AssessmentHeading
+        illustration={
+          <FramedStageIllustration stage={latestAssessment?.stage ?? 1} />
+        }
+        title={
+          isRetake
+            ? 'Let’s see where you are now'
+            : 'Let’s find your starting point'
+        }
+        message={`${lengthText} Any honest answer is a good one.`}
+      />
+      <FocusAreaGrid />
     </StackScreen>
   );
 }

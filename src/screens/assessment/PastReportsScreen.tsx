@@ -1,12 +1,12 @@
 import {FlatList} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
-import {StageIllustration} from '../../components/illustrations/StageIllustration';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
 import {Text} from '../../components/Text';
 import {useBottomPadding} from '../../components/useBottomPadding';
 import {useTheme} from '../../context/ThemeContext';
 import type {MemberScreenProps} from '../../navigation/types';
+import {FramedStageIllustration} from './FramedStageIllustration';
 import {ReportListItem} from './report/ReportListItem';
 import {useReports} from './useReports';
 
@@ -36,7 +36,7 @@ export function PastReportsScreen({
         ListHeaderComponent={<Text variant="title">Past reports</Text>}
         ListEmptyComponent={
           <EmptyState
-            illustration={<StageIllustration stage={1} size={140} />}
+            illustration={<FramedStageIllustration stage={1} />}
             title="No reports yet"
             message="A membership starts with a short assessment. Its report will be kept here."
           />

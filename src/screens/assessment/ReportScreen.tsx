@@ -55,7 +55,7 @@ export function ReportScreen({navigation, route}: MemberScreenProps<'Report'>) {
       <RowGroup>
         <ListRow
           hasIconTile
-          icon="lifebuoy"
+          icon="hand-heart-outline"
           title="If money feels like too much"
           subtitle="Free, confidential help exists."
           onPress={() => navigation.navigate('Support')}

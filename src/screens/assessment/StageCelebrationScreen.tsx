@@ -1,5 +1,6 @@
 import {CelebrationLayout} from '../../components/CelebrationLayout';
 import type {MemberScreenProps} from '../../navigation/types';
+import {ActivitySummary} from './report/ActivitySummary';
 import {ReportNotFound} from './report/ReportNotFound';
 import {useReport} from './useReports';
 
@@ -8,21 +9,23 @@ export function StageCelebrationScreen({
   route,
 }: MemberScreenProps<'StageCelebration'>) {
   const {assessmentId} = route.params;
-  const stage = useReport(assessmentId)?.stage;
+  const report = useReport(assessmentId);
 
-  if (!stage) {
+  if (!report?.previous) {
     return <ReportNotFound onBack={navigation.goBack} />;
   }
+  const {stage, previous, takenAt} = report;
   return (
     <CelebrationLayout
       overline={`You’ve reached stage ${stage.number}`}
       title={stage.title}
-      message="Your answers show that things have shifted since last time. We’ve added it to your wins."
+      message="That’s one for your wins. Here is what you did on the way."
       stoneCount={stage.number}
       continueLabel="See what changed"
       onContinue={() =>
         navigation.replace('Report', {assessmentId, isNew: true})
-      }
-    />
+      }>
+      <ActivitySummary start={previous.takenAt} end={takenAt} />
+    </CelebrationLayout>
   );
 }

@@ -5,12 +5,17 @@ import {InlineMessage} from '../../components/InlineMessage';
 import {LandscapeScreen} from '../../components/LandscapeScreen';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useSessionState} from '../../context/SessionContext';
 import {useTheme} from '../../context/ThemeContext';
 import type {AuthScreenProps} from '../../navigation/types';
 
+/** Leaves room for the deletion notice. */
+const COMPACT_HEIGHT_RATIO = 0.3;
+
 export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>) {
   const {tw} = useTheme();
+  const isShortWindow = useIsShortWindow();
   const sessionState = useSessionState();
   const isAccountDeleted =
     sessionState.status === 'signedOut' &&
@@ -18,7 +23,7 @@ export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>) {
 
   return (
     <LandscapeScreen
-      heightRatio={isAccountDeleted ? 0.28 : undefined}
+      heightRatio={isAccountDeleted ? COMPACT_HEIGHT_RATIO : undefined}
       footer={
         <>
           <Button
@@ -38,11 +43,12 @@ export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>) {
           message="Your account has been deleted. All of its data will be erased within 30 days."
         />
       )}
-      <Text variant="display">Find your footing with money.</Text>
+      <Text variant={isShortWindow ? 'title' : 'display'}>
+        Find your footing with money.
+      </Text>
       <View style={tw`grow`}>
         <Text color="textSecondary">
-          Start where you are, with a minute each day and one small habit each
-          week.
+          Start where you are, with a daily minute and one small weekly habit.
         </Text>
         <ListRow
           hasIconTile

@@ -37,7 +37,7 @@ export function AccountMenu() {
         subtitle={user.email ?? 'Signed in with Apple'}>
         <View>
           <ListRow
-            icon="lifebuoy"
+            icon="hand-heart-outline"
             title="If money feels like too much"
             onPress={() => openScreen('Support')}
           />

@@ -43,14 +43,14 @@ export function QuestionStep({
 
   return (
     <View style={tw`grow justify-between gap-3`}>
-      <View style={tw.style(isShortWindow ? 'gap-1' : 'gap-3 pt-6')}>
+      <View style={tw.style(isShortWindow ? 'gap-1' : 'gap-3 pt-4')}>
         <View style={tw`flex-row items-center gap-2`}>
           <Icon name={area.icon} size={22} color="primary" />
           <Text variant="bodyStrong" color="primary">
             {area.label}
           </Text>
         </View>
-        <Text variant={isShortWindow ? 'subheading' : 'title'}>
+        <Text variant={isShortWindow ? 'heading' : 'title'}>
           {question.text}
         </Text>
         {isUpdated ? (

@@ -1,8 +1,8 @@
 import {Divider} from '@rneui/themed';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
-import {useMemberData} from '../../../context/MemberDataContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {RETAKE_INTERVAL_DAYS} from '../../../domain/assessments';
 import {AssessmentHeading} from '../AssessmentHeading';
@@ -11,11 +11,10 @@ export const SUBMIT_STEP_TITLE = 'That’s every question answered';
 
 export function SubmitStep() {
   const {tw} = useTheme();
-  const {latestAssessment} = useMemberData();
   return (
     <View style={tw`grow justify-center gap-5 pb-3`}>
       <AssessmentHeading
-        stage={latestAssessment?.stage ?? 1}
+        illustration={<IconTile icon="check" tone="success" size="large" />}
         title={SUBMIT_STEP_TITLE}
         message="Thank you for taking an honest look."
       />

@@ -7,6 +7,9 @@ import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/ThemeContext';
 import {MAX_SCORE, type ReportArea} from '../../../domain/reports';
 
+/** A score of 0 still draws a dot in the bar's colour. */
+const MIN_PROGRESS = 0.03;
+
 interface AreaBarProps extends ReportArea {
   isFocus: boolean;
   delayMs: number;
@@ -49,7 +52,7 @@ export function AreaBar({
         </View>
       </View>
       <ProgressBar
-        progress={score / MAX_SCORE}
+        progress={Math.max(score / MAX_SCORE, MIN_PROGRESS)}
         marker={hasPreviousScore ? previousScore / MAX_SCORE : undefined}
         color={isFocus ? 'highlight' : 'primary'}
         delayMs={delayMs}

@@ -17,7 +17,7 @@ export function AreaInsights({report}: {report: Report}) {
           hasIconTile
           icon="equal"
           title="Your six areas are level"
-          subtitle="Each one is as good a place to build as the next."
+          subtitle="Any of them is a good place to build."
         />
       </RowGroup>
     );
@@ -32,8 +32,8 @@ export function AreaInsights({report}: {report: Report}) {
         accessible
         hasIconTile
         icon={FOCUS_AREAS[strongestArea].icon}
-        title={`${FOCUS_AREAS[strongestArea].label} is your strongest area`}
-        subtitle="That’s something to build on."
+        title={`${FOCUS_AREAS[strongestArea].label} is a strength`}
+        subtitle="Your top score, and one to build on."
       />
       <ListRow
         accessible

@@ -13,7 +13,7 @@ function describeStageChange(report: Report, previousStage: number): string {
     return `You moved up from stage ${previousStage} to stage ${stage}. Small things add up.`;
   }
   if (stage === previousStage) {
-    return `You’re at stage ${stage}, as you were last time. Habits often settle in before a score shows it.`;
+    return `You’re at stage ${stage}, as you were last time. A lot can happen within one stage.`;
   }
   return `Last time, your answers matched stage ${previousStage}. Answers shift with life, and with noticing more. Everything you did still counts.`;
 }
