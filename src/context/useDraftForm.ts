@@ -8,10 +8,18 @@ export function useDraftForm<Values extends FormikValues, Output>(
   draftKey: string,
   options: FormOptions<Values, Output>,
 ) {
-  const {readDraft, saveDraft, clearDraft} = useDraft<Values>(draftKey);
+  const draft = useDraft<Values>(draftKey);
+  const isClearedRef = useRef(false);
+
+  /** Also ignores later edits: a keyboard can autocorrect while it closes. */
+  function clearDraft() {
+    isClearedRef.current = true;
+    draft.clearDraft();
+  }
+
   const form = useForm<Values, Output>({
     ...options,
-    initialValues: readDraft() ?? options.initialValues,
+    initialValues: draft.readDraft() ?? options.initialValues,
     onSubmit: async output => {
       await options.onSubmit(output);
       clearDraft();
@@ -21,10 +29,10 @@ export function useDraftForm<Values extends FormikValues, Output>(
   const {values} = form.formik;
   const firstValuesRef = useRef(values);
   useEffect(() => {
-    if (values !== firstValuesRef.current) {
-      saveDraft(values);
+    if (values !== firstValuesRef.current && !isClearedRef.current) {
+      draft.saveDraft(values);
     }
-  }, [saveDraft, values]);
+  }, [draft, values]);
 
   return {...form, clearDraft};
 }
