@@ -1,10 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {TYPE_SCALE} from '../theme/tokens';
 import {Text} from './Text';
 
 export interface TabHeaderProps {
   title: string;
+  /** Multiplies the title's font size. */
+  titleScale?: number;
   /** A small line above the title. */
   overline?: string;
   /** Wraps below the title when the two do not fit one row. */
@@ -12,7 +15,12 @@ export interface TabHeaderProps {
 }
 
 /** The title row of a tab. Its parent supplies horizontal padding. */
-export function TabHeader({title, overline, headerRight}: TabHeaderProps) {
+export function TabHeader({
+  title,
+  titleScale = 1,
+  overline,
+  headerRight,
+}: TabHeaderProps) {
   const {tw} = useTheme();
   return (
     <View
@@ -23,7 +31,11 @@ export function TabHeader({title, overline, headerRight}: TabHeaderProps) {
             {overline}
           </Text>
         ) : null}
-        <Text variant="title">{title}</Text>
+        <Text
+          variant="title"
+          style={{fontSize: TYPE_SCALE.title.fontSize * titleScale}}>
+          {title}
+        </Text>
       </View>
       {headerRight}
     </View>

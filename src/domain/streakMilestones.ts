@@ -1,4 +1,4 @@
-const STREAK_MILESTONES = [7, 30, 100, 365] as const;
+export const STREAK_MILESTONES = [7, 30, 100, 365] as const;
 
 export type StreakMilestone = (typeof STREAK_MILESTONES)[number];
 

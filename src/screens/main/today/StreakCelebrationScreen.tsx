@@ -1,11 +1,11 @@
 import {CelebrationLayout} from '../../../components/CelebrationLayout';
 import type {StreakMilestone} from '../../../domain/streakMilestones';
 import type {MemberScreenProps} from '../../../navigation/types';
+import {MilestoneTrack} from './MilestoneTrack';
 
 interface Celebration {
   title: string;
   message: string;
-  stoneCount: number;
 }
 
 const CELEBRATIONS: Record<StreakMilestone, Celebration> = {
@@ -13,23 +13,19 @@ const CELEBRATIONS: Record<StreakMilestone, Celebration> = {
     title: 'A whole week of showing up',
     message:
       'Seven small looks at how money feels. This is how a habit begins.',
-    stoneCount: 3,
   },
   30: {
     title: 'A month, one day at a time',
     message: 'You made room for this on busy days and quiet ones alike.',
-    stoneCount: 4,
   },
   100: {
     title: 'A hundred days, all of them yours',
     message: 'Checking in was once something new. Now it’s part of your day.',
-    stoneCount: 5,
   },
   365: {
     title: 'Once around the sun',
     message:
       'You checked in every day for a year. Whatever comes next, that stays with you.',
-    stoneCount: 6,
   },
 };
 
@@ -42,7 +38,8 @@ export function StreakCelebrationScreen({
     <CelebrationLayout
       {...CELEBRATIONS[dayCount]}
       overline={`${dayCount} day streak`}
-      onContinue={navigation.goBack}
-    />
+      onContinue={navigation.goBack}>
+      <MilestoneTrack dayCount={dayCount} />
+    </CelebrationLayout>
   );
 }

@@ -43,7 +43,7 @@ export function StreakSummary({phase}: {phase: StreakPhase}) {
             Day one
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            One check-in starts your streak.
+            Your streak starts here.
           </Text>
         </View>
       );

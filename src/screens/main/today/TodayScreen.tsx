@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {TabScreen} from '../../../components/TabScreen';
 import {useMemberData, useRetake} from '../../../context/MemberDataContext';
 import {
@@ -27,6 +28,16 @@ const GREETINGS: Record<DayPeriod, string> = {
   night: 'Hello there',
 };
 
+const MAX_GREETING_WIDTH = 232;
+/** The screen's margins, `AddWinButton` and the gap before it. */
+const RESERVED_HEADER_WIDTH = 158;
+
+/** Shrinks the greeting so that it shares a row with the button on narrow phones. */
+function useGreetingScale(): number {
+  const {width} = useWindowDimensions();
+  return Math.min(1, (width - RESERVED_HEADER_WIDTH) / MAX_GREETING_WIDTH);
+}
+
 export function TodayScreen({navigation}: TabScreenProps<'Today'>) {
   const {checkIns, currentStreak} = useMemberData();
   const {hasAnsweredReminderOffer} = useStoredValue('preferences');
@@ -35,6 +46,7 @@ export function TodayScreen({navigation}: TabScreenProps<'Today'>) {
   const membership = useMembership();
   const retake = useRetake();
   const refreshData = useRefresh();
+  const greetingScale = useGreetingScale();
 
   const phase = getStreakPhase(checkIns, currentStreak, today);
   const greeting =
@@ -47,6 +59,7 @@ export function TodayScreen({navigation}: TabScreenProps<'Today'>) {
     <TabScreen
       overline={formatFullDate(today)}
       title={greeting}
+      titleScale={greetingScale}
       headerRight={<AddWinButton />}
       onRefresh={refreshData}>
       <StreakCard phase={phase} />
