@@ -6,8 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from footing.users.models import SyncedRecord, create_sync_index
 
-# The limit for one submitted note. A note merged from two devices can be longer.
 MAX_NOTE_LENGTH = 500
+# The notes of one date's check-ins are joined, up to this length.
+MAX_MERGED_NOTE_LENGTH = 20_000
 
 
 class CheckIn(SyncedRecord):

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 
-from footing.check_ins.models import MAX_NOTE_LENGTH, CheckIn
+from footing.check_ins.models import MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH, CheckIn
 from footing.database import db
 from footing.dates import ONE_DAY, get_day_start
 from footing.errors import ApiError, ErrorCode
@@ -15,36 +15,38 @@ from footing.users.access import require_course_access
 BACKDATING_TOLERANCE = timedelta(hours=1)
 
 _insert = insert(CheckIn).execution_options(dml_strategy="raw")
+_merged_note = CheckIn.note + "\n" + _insert.excluded.note
 UPSERT_STATEMENT = _insert.on_conflict_do_update(
     index_elements=[CheckIn.user_id, CheckIn.local_date],
     set_={
         "mood": func.coalesce(CheckIn.mood, _insert.excluded.mood),
-        "note": func.coalesce(
-            CheckIn.note + "\n" + _insert.excluded.note, CheckIn.note, _insert.excluded.note
-        ),
+        "note": func.coalesce(_merged_note, CheckIn.note, _insert.excluded.note),
         "sync_version": _insert.excluded.sync_version,
     },
-)
+    where=func.coalesce(func.length(_merged_note), 0) <= MAX_MERGED_NOTE_LENGTH,
+).returning(CheckIn.id)
 
 
 def create_check_in(context: MutationContext, mood: int | None, note: str | None) -> None:
     """Store a check-in. A second one on the same date keeps the first mood and both notes."""
     require_course_access(context.user, context.occurred_at)
     _require_not_backdated(context)
-    sync_version = increment_sync_version(context.user)
+    values = {
+        "user_id": context.user.id,
+        "local_date": context.local_date,
+        "id": context.mutation_id,
+        "mood": mood,
+        "note": note or None,
+        "created_at": context.occurred_at,
+        "sync_version": increment_sync_version(context.user),
+    }
+    # Without autoflush, one later UPDATE writes both the user's sync_version and timezone.
+    with db.session.no_autoflush:
+        is_stored = db.session.scalar(UPSERT_STATEMENT, values) is not None
+    if not is_stored:
+        message = f"The notes of {context.local_date} exceed {MAX_MERGED_NOTE_LENGTH} code points."
+        raise ApiError(ErrorCode.VALIDATION_FAILED, message)
     _update_user_timezone(context)
-    db.session.execute(
-        UPSERT_STATEMENT,
-        {
-            "user_id": context.user.id,
-            "local_date": context.local_date,
-            "id": context.mutation_id,
-            "mood": mood,
-            "note": note or None,
-            "created_at": context.occurred_at,
-            "sync_version": sync_version,
-        },
-    )
 
 
 def update_check_in(
@@ -61,6 +63,7 @@ def update_check_in(
     check_in.sync_version = increment_sync_version(context.user)
     check_in.mood = mood
     check_in.note = note or None
+    db.session.flush()
 
 
 def _require_not_backdated(context: MutationContext) -> None:

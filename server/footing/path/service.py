@@ -45,7 +45,8 @@ def add_new_lessons(user: User, now: datetime) -> None:
 
     current_date = get_local_date(now, user.timezone)
     unlock_date = entries[-1].unlock_date if entries else current_date
-    for position, lesson in enumerate(new_lessons, start=len(entries) + 1):
+    last_position = entries[-1].position if entries else 0
+    for position, lesson in enumerate(new_lessons, start=last_position + 1):
         unlock_date = get_next_unlock_date(unlock_date, current_date)
         entry = PathEntry(user_id=user.id, lesson_id=lesson.id, position=position)
         _schedule_entry(user, entry, unlock_date)

@@ -21,8 +21,8 @@ from footing.wins.service import create_manual_win, delete_manual_win, update_ma
 class MutationType(NamedTuple):
     """`handler` takes a MutationContext, then the schema's own fields as keyword arguments.
 
-    It rejects a mutation by raising ApiError, and must do so before its first write, because the
-    mutations of a request share one transaction without savepoints.
+    It rejects a mutation by raising ApiError, and must do so before it changes a record, because
+    the mutations of a request share one transaction without savepoints.
     """
 
     schema: BaseMutationSchema
