@@ -44,10 +44,11 @@ function mergeNotes({base, note}: CheckInEdit, storedNote: string): string {
   if (editedNote === base.note || editedNote === storedNote) {
     return storedNote;
   }
-  const addedText = storedNote.startsWith(base.note)
-    ? storedNote.slice(base.note.length).trim()
-    : storedNote;
-  return [editedNote, addedText].filter(Boolean).join('\n');
+  const baseLines = base.note.split('\n');
+  const addedLines = storedNote
+    .split('\n')
+    .filter(line => !baseLines.includes(line));
+  return [editedNote, ...addedLines].join('\n').trim();
 }
 
 /** A three-way merge that keeps both sides' text, and the edited mood if any. */

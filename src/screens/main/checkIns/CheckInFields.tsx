@@ -23,7 +23,7 @@ export function CheckInFields<Values extends CheckInValues>({
         name="note"
         label="Private note"
         placeholder="Anything on your mind"
-        hint="Never shared"
+        hint="Never shared with other members"
         hintIcon="lock-outline"
         characterLimit={noteMaxLength}
         multiline
