@@ -32,11 +32,11 @@ test('the first win', async ({page, device, createMember}) => {
 
   await page.getByRole('button', {name: 'Add a win'}).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreenVariants(page, 'wins-sheet');
+  await captureScreen(page, 'wins-sheet');
 
   await page.getByRole('radio', {name: 'Earlier'}).tap();
   await expect(page.getByRole('dialog', {name: 'Choose a date'})).toBeVisible();
-  await captureScreenVariants(page, 'wins-date');
+  await captureScreen(page, 'wins-date');
 
   await page.getByRole('button', {name: 'Friday 8 January'}).tap();
   await page
@@ -44,7 +44,7 @@ test('the first win', async ({page, device, createMember}) => {
     .fill('Paid a bill on time. '.repeat(14));
   await page.getByRole('button', {name: 'Save win'}).tap();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'wins-too-long');
+  await captureScreenVariants(page, 'wins-too-long');
 });
 
 test('editing a win that another device deletes', async ({page, device}) => {
@@ -61,9 +61,10 @@ test('editing a win that another device deletes', async ({page, device}) => {
   await page.getByRole('tab', {name: 'Wins'}).tap();
   await page.getByRole('button', {name: `Edit or delete: ${text}`}).tap();
   await page.getByRole('button', {name: 'Edit win'}).tap();
-  await page.getByLabel('What went well?').fill(`${text}, and got it`);
+  await expect(page.getByLabel('What went well?')).toBeVisible();
   await captureScreen(page, 'wins-editing');
 
+  await page.getByLabel('What went well?').fill(`${text}, and got it`);
   await member.pushMutation({type: 'win.delete', winId});
   await expect(
     page.getByRole('button', {name: 'Save as a new win'}),

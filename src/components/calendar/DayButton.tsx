@@ -53,13 +53,13 @@ export function DayButton({
       {children}
       {isToday && isFilled && (
         <View
-          style={tw`absolute size-10.5 rounded-full border-2 border-primary bg-card`}
+          style={tw`absolute size-10 rounded-full border-2 border-primary bg-card`}
         />
       )}
       <View
         style={tw.style(
           'items-center justify-center rounded-full',
-          isToday && isFilled ? 'size-8.5' : 'size-9',
+          isToday && isFilled ? 'size-8' : 'size-9',
           isFilled && 'bg-primary',
           isToday && !isFilled && 'border-2 border-primary bg-card',
         )}>
@@ -69,12 +69,10 @@ export function DayButton({
           maxFontSizeMultiplier={GRID_FONT_SCALE_LIMIT}>
           {getDayOfMonth(date)}
         </Text>
-        {hasDot && (
-          <View
-            style={tw`absolute bottom-0.75 size-1.25 rounded-full bg-onPrimary`}
-          />
-        )}
       </View>
+      {hasDot && (
+        <View style={tw`absolute bottom-2 size-1 rounded-full bg-onPrimary`} />
+      )}
     </Touchable>
   );
 }

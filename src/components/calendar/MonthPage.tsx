@@ -15,7 +15,8 @@ interface MonthPageProps {
   highlightedDate: LocalDate | undefined;
   /** The fractional month index at the pager's left edge. */
   position: SharedValue<number>;
-  width: number;
+  /** The distance between the left edges of adjacent pages. */
+  pageStride: number;
 }
 
 /** One page of a `MonthPager`. */
@@ -24,11 +25,11 @@ export function MonthPage({
   isCurrent,
   highlightedDate,
   position,
-  width,
+  pageStride,
 }: MonthPageProps) {
   const {tw} = useTheme();
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: (monthIndex - position.get()) * width}],
+    transform: [{translateX: (monthIndex - position.get()) * pageStride}],
   }));
   return (
     <Animated.View

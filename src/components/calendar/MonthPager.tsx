@@ -15,6 +15,7 @@ import {useLayoutSize} from '../useLayoutSize';
 import {DAY_HEIGHT} from './DayButton';
 import {MonthPage} from './MonthPage';
 
+const PAGE_GAP = 24;
 const TIMING = {duration: 240, easing: Easing.out(Easing.cubic)};
 /** The first axis to move this many points decides between paging and scrolling. */
 const TOUCH_SLOP = 12;
@@ -43,6 +44,7 @@ export function MonthPager({
 }: MonthPagerProps) {
   const {tw} = useTheme();
   const {width, onLayout} = useLayoutSize();
+  const pageStride = width + PAGE_GAP;
   const position = useSharedValue(monthIndex);
   const height = countWeeksInMonth(monthIndex) * DAY_HEIGHT;
   const heightStyle = useAnimatedStyle(() => ({
@@ -61,7 +63,7 @@ export function MonthPager({
     .onUpdate(({translationX}) => {
       position.set(
         clamp(
-          monthIndex - translationX / width,
+          monthIndex - translationX / pageStride,
           previousIndex - MAX_OVERSCROLL,
           nextIndex + MAX_OVERSCROLL,
         ),
@@ -69,7 +71,7 @@ export function MonthPager({
     })
     .onEnd(({translationX, velocityX}, isSuccessful) => {
       const distance = translationX + velocityX * PROJECTION_SECONDS;
-      const pageCount = isSuccessful ? Math.round(distance / width) : 0;
+      const pageCount = isSuccessful ? Math.round(distance / pageStride) : 0;
       const targetIndex = clamp(
         monthIndex - pageCount,
         previousIndex,
@@ -101,7 +103,7 @@ export function MonthPager({
             isCurrent={index === monthIndex}
             highlightedDate={highlightedDate}
             position={position}
-            width={width}
+            pageStride={pageStride}
           />
         ))}
       </Animated.View>

@@ -18,8 +18,7 @@ function PartialWeekNote({review}: {review: WeeklyReview}) {
   const {midweekJoinDate, remainingDayCount} = review;
   const sentences = [
     midweekJoinDate && `You joined on ${formatWeekday(midweekJoinDate)}.`,
-    remainingDayCount > 0 &&
-      `${formatCount(remainingDayCount, 'day')} still to come.`,
+    remainingDayCount > 0 && `${formatCount(remainingDayCount, 'day')} to go.`,
   ].filter(Boolean);
 
   return sentences.length > 0 ? (
