@@ -11,7 +11,7 @@ const LEGAL_PAGES = [
 ];
 
 /** Opens the server's legal pages in the system browser. */
-export function LegalLinks() {
+export function LegalLinks({isSubtle = false}: {isSubtle?: boolean}) {
   const {tw} = useTheme();
   const {httpClient, links} = useServices();
   return (
@@ -24,7 +24,10 @@ export function LegalLinks() {
             links.openUrl(httpClient.getUri({url})).catch(showErrorToast)
           }
           style={tw`justify-center`}>
-          <Text variant="label" color="primary">
+          <Text
+            variant={isSubtle ? 'footnote' : 'label'}
+            color={isSubtle ? 'textSecondary' : 'primary'}
+            style={isSubtle && tw`underline`}>
             {title}
           </Text>
         </Touchable>

@@ -29,12 +29,13 @@ const Stack = createNativeStackNavigator<MemberStackParams>();
 export function MemberNavigator() {
   const {latestAssessment} = useMemberData();
   const hasAccess = useMembership().status !== 'expired';
+  const isOnboarding = hasAccess && !latestAssessment;
   useReminderScheduling();
 
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {hasAccess && !latestAssessment ? (
+        {isOnboarding ? (
           <Stack.Screen name="Onboarding" component={AssessmentIntroScreen} />
         ) : (
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -67,13 +68,19 @@ export function MemberNavigator() {
         </Stack.Group>
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="PastReports" component={PastReportsScreen} />
-        <Stack.Screen name="Subscribe" component={SubscribeScreen} />
-        <Stack.Screen name="DataExport" component={DataExportScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
-        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Support" component={SupportScreen} />
+        {/* These close when the first route is replaced, which would break Back. */}
+        <Stack.Group navigationKey={isOnboarding ? 'Onboarding' : 'Tabs'}>
+          <Stack.Screen name="Subscribe" component={SubscribeScreen} />
+          <Stack.Screen name="DataExport" component={DataExportScreen} />
+          <Stack.Screen
+            name="ChangePassword"
+            component={ChangePasswordScreen}
+          />
+          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Support" component={SupportScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -2,13 +2,13 @@ import {useEffect} from 'react';
 import {BackHandler, Keyboard} from 'react-native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Logo} from '../../components/illustrations/Logo';
-import {StackScreen} from '../../components/StackScreen';
+import {IconTile} from '../../components/IconTile';
+import {LandscapeScreen} from '../../components/LandscapeScreen';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {SignOutButton} from '../main/account/SignOutButton';
 
 const TITLE = 'Footing is locked';
-const FAILURE_MESSAGE = 'That didn’t unlock it. Try again when you’re ready.';
+const FAILURE_MESSAGE = 'That didn’t unlock it. You can try again.';
 
 /** Android's back button must not reach the covered screens and sheets. */
 function handleBackPress(): boolean {
@@ -34,20 +34,21 @@ export function LockScreen({hasFailed, onUnlock}: LockScreenProps) {
   }, []);
 
   return (
-    <StackScreen
+    <LandscapeScreen
+      heightRatio={0.48}
       footer={
         <>
-          <Button title="Unlock" icon="lock-open-outline" onPress={onUnlock} />
+          <Button title="Unlock" onPress={onUnlock} />
           <SignOutButton />
         </>
       }>
       <EmptyState
-        illustration={<Logo />}
+        illustration={<IconTile icon="lock-outline" />}
         title={TITLE}
         message={
           hasFailed ? FAILURE_MESSAGE : 'Unlock it as you unlock your phone.'
         }
       />
-    </StackScreen>
+    </LandscapeScreen>
   );
 }

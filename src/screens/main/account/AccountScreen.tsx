@@ -11,6 +11,7 @@ import {useRefresh} from '../../../context/MemberSessionContext';
 import {useServices} from '../../../context/ServicesContext';
 import {useTheme} from '../../../context/ThemeContext';
 import type {TabScreenProps} from '../../../navigation/types';
+import {DailyReminderRow} from '../reminders/DailyReminderRow';
 import {AppearanceRow} from './AppearanceRow';
 import {AppLockRow} from './AppLockRow';
 import {ProfileCard} from './ProfileCard';
@@ -38,6 +39,7 @@ export function AccountScreen({navigation}: TabScreenProps<'Account'>) {
         </RowGroup>
       )}
       <RowGroup title="On this phone">
+        <DailyReminderRow />
         <AppLockRow />
         <AppearanceRow />
       </RowGroup>

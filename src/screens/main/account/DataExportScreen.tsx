@@ -12,11 +12,11 @@ const NOTICES: Record<ExportStatus, ComponentProps<typeof InlineMessage>> = {
   pending: {
     variant: 'info',
     icon: 'timer-sand',
-    message: 'Preparing your copy. This usually takes a few seconds.',
+    message: 'Preparing your copy. It won’t take long.',
   },
   ready: {
     variant: 'success',
-    message: 'Your copy is ready. It downloads in your browser.',
+    message: 'Your copy is ready to download.',
   },
   failed: {
     variant: 'error',

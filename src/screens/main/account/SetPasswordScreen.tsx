@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconTile} from '../../../components/IconTile';
 import {InlineMessage} from '../../../components/InlineMessage';
 import {StackScreen} from '../../../components/StackScreen';
 import {showToast} from '../../../components/Toast';
@@ -35,17 +37,24 @@ export function SetPasswordScreen({
       <ResetCodeStep
         email={email}
         onBack={navigation.goBack}
-        onPasswordChanged={handlePasswordChanged}
+        onDone={handlePasswordChanged}
       />
     );
   }
   return (
     <StackScreen
       onBack={navigation.goBack}
-      title="Set a password"
-      subtitle={`We’ll send a code to ${email}. Once you’ve chosen a password you’ll sign in again, with it or with Apple.`}>
-      <InlineMessage message={error && getErrorMessage(error)} />
-      <Button title="Send code" isLoading={isPending} onPress={runAction} />
+      footer={
+        <>
+          <InlineMessage message={error && getErrorMessage(error)} />
+          <Button title="Send code" isLoading={isPending} onPress={runAction} />
+        </>
+      }>
+      <EmptyState
+        illustration={<IconTile icon="key-outline" size="large" />}
+        title="Set a password"
+        message={`We’ll send a code to ${email}. Once you’ve chosen a password you’ll sign in again, with it or with Apple.`}
+      />
     </StackScreen>
   );
 }

@@ -5,6 +5,7 @@ import {showErrorToast} from '../../../components/showErrorToast';
 import {useMemberSession} from '../../../context/MemberSessionContext';
 import {useSessionManager} from '../../../context/SessionContext';
 import type {SyncEngine} from '../../../services/sync/SyncEngine';
+import {useAsyncAction} from '../../../utils/useAsyncAction';
 import {describeUnsyncedData} from './unsyncedData';
 
 const SYNC_TIMEOUT_MS = 3_000;
@@ -24,7 +25,6 @@ function attemptSync(syncEngine: SyncEngine): Promise<void> {
 export function SignOutButton() {
   const sessionManager = useSessionManager();
   const session = useMemberSession();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   const [warning, setWarning] = useState<string | null>(null);
 
   async function signOut() {
@@ -32,8 +32,7 @@ export function SignOutButton() {
     await sessionManager.signOut(session).catch(showErrorToast);
   }
 
-  async function requestSignOut() {
-    setIsSigningOut(true);
+  const {runAction, isPending} = useAsyncAction(async () => {
     const {pendingMutations, pendingReceipt} = session.store.getState();
     if (pendingMutations.length > 0 || pendingReceipt) {
       await attemptSync(session.syncEngine);
@@ -44,16 +43,15 @@ export function SignOutButton() {
     } else {
       await signOut();
     }
-    setIsSigningOut(false);
-  }
+  });
 
   return (
     <>
       <Button
         title="Sign out"
         variant="text"
-        isLoading={isSigningOut}
-        onPress={requestSignOut}
+        isLoading={isPending}
+        onPress={runAction}
       />
       <ConfirmDialog
         isOpen={warning !== null}

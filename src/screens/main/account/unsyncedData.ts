@@ -18,7 +18,7 @@ export function describeUnsyncedData({
     sentences.push('Stay signed in and Footing will sync as soon as it can.');
   }
   if (rejectedMutations.length > 0) {
-    sentences.push('You can review what your account couldn’t accept first.');
+    sentences.push('To read what couldn’t be saved, stay and choose Review.');
   }
   if (pendingReceipt) {
     sentences.push(

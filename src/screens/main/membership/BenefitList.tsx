@@ -4,8 +4,8 @@ import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/ThemeContext';
 
 const BENEFITS = [
-  'A new lesson and a small habit each week',
-  'Daily check-ins, streaks and your calendar',
+  'A lesson and a habit each week',
+  'Daily check-ins and streaks',
   'A new report every 90 days',
 ];
 

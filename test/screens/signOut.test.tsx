@@ -1,0 +1,98 @@
+import {screen} from '@testing-library/react-native';
+import {renderAccountTab} from '../support/accountTab';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+} from '../support/renderApp';
+
+async function addWin() {
+  await openTab('Today');
+  await pressButton('Add a win');
+  await fillField('What went well?', 'Opened a savings pot');
+  await pressButton('Save win');
+  await openTab('Account');
+}
+
+async function renderWithUnsyncedWin() {
+  const environment = await renderAccountTab();
+  environment.server.isOffline = true;
+  await addWin();
+  return environment;
+}
+
+test('signs out offline without asking when nothing is unsynced', async () => {
+  const {server, services} = await renderAccountTab();
+  server.isOffline = true;
+
+  await pressButton('Sign out');
+
+  expect(services.credentialStore.credentials).toBeNull();
+});
+
+test('syncs a pending mutation before signing out', async () => {
+  const {server, services} = await renderWithUnsyncedWin();
+  server.isOffline = false;
+
+  await pressButton('Sign out');
+
+  expect(server.findAccount('member@example.com')?.snapshot.wins.size).toBe(1);
+  expect(services.credentialStore.credentials).toBeNull();
+});
+
+test('asks after three seconds when the sync is unanswered', async () => {
+  const {server} = await renderAccountTab();
+  server.suspendNextRequest('POST /sync');
+  await addWin();
+
+  await pressButton('Sign out');
+  await advanceTime(3_000);
+
+  expect(screen.getByText(/erases 1 change/)).toBeOnTheScreen();
+});
+
+test('Stay signed in keeps the unsynced win', async () => {
+  await renderWithUnsyncedWin();
+  await pressButton('Sign out');
+
+  await pressButton('Stay signed in');
+  await openTab('Wins');
+
+  expect(screen.getByText('Opened a savings pot')).toBeOnTheScreen();
+});
+
+test('Sign out anyway erases the unsynced win', async () => {
+  const {services} = await renderWithUnsyncedWin();
+  await pressButton('Sign out');
+
+  await pressButton('Sign out anyway');
+
+  expect([...services.storage.entries.values()].join()).not.toContain(
+    'savings pot',
+  );
+});
+
+test('asks before discarding the text of a rejected mutation', async () => {
+  const {server} = await renderAccountTab();
+  server.rejectionCode = 'win_limit_exceeded';
+  await addWin();
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/stay and choose Review/)).toBeOnTheScreen();
+});
+
+test('asks before discarding a pending receipt', async () => {
+  const {server} = await renderAccountTab();
+  server.isOffline = true;
+  await pressButton('Subscribe');
+  await pressButton('Subscribe');
+  await pressButton('Back');
+
+  await pressButton('Sign out');
+
+  expect(
+    screen.getByText(/purchase hasn’t reached your account/),
+  ).toBeOnTheScreen();
+});
