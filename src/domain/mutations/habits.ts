@@ -1,12 +1,9 @@
 import type {MutationOfType} from '../../types/api';
+import {isWeekDone} from '../habits';
 import type {Snapshot} from '../snapshot';
 import {createSystemWin} from './wins';
 
 type HabitMutation = MutationOfType<'habit.save' | 'habit.complete'>;
-
-function isWeekDone(snapshot: Snapshot, {weekStart}: HabitMutation): boolean {
-  return Boolean(snapshot.weeklyHabits.get(weekStart)?.doneAt);
-}
 
 function upsertHabit(
   snapshot: Snapshot,
@@ -31,7 +28,7 @@ export function saveHabit(
   snapshot: Snapshot,
   mutation: MutationOfType<'habit.save'>,
 ): Snapshot {
-  if (isWeekDone(snapshot, mutation)) {
+  if (isWeekDone(snapshot.weeklyHabits, mutation.weekStart)) {
     return snapshot;
   }
   return upsertHabit(snapshot, mutation, null);
@@ -41,7 +38,7 @@ export function completeHabit(
   snapshot: Snapshot,
   mutation: MutationOfType<'habit.complete'>,
 ): Snapshot {
-  if (isWeekDone(snapshot, mutation)) {
+  if (isWeekDone(snapshot.weeklyHabits, mutation.weekStart)) {
     return snapshot;
   }
   return createSystemWin(

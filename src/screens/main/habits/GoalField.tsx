@@ -1,5 +1,5 @@
 import type {FormikProps} from 'formik';
-import type {Ref} from 'react';
+import {useState, type Ref} from 'react';
 import {ScrollView, View, type TextInput} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {FormField} from '../../../components/FormField';
@@ -13,17 +13,40 @@ interface GoalFieldProps {
   inputRef: Ref<TextInput>;
 }
 
-/** The goal's text field, with suggestions that fill it. */
+/** The goal's text field, and suggestions whose overwriting can be undone. */
 export function GoalField({form, suggestedGoals, inputRef}: GoalFieldProps) {
   const {tw} = useTheme();
   const isLargeText = useIsLargeText();
-  const chips = suggestedGoals.map(goal => (
-    <Chip
-      key={goal}
-      title={goal}
-      onPress={() => form.setFieldValue('goal', goal)}
-    />
-  ));
+  const [overwrittenGoal, setOverwrittenGoal] = useState('');
+  const {goal} = form.values;
+  const isSuggestedGoal = suggestedGoals.includes(goal);
+
+  function applySuggestion(suggestion: string) {
+    if (!isSuggestedGoal) {
+      setOverwrittenGoal(goal.trim());
+    }
+    form.setFieldValue('goal', suggestion);
+  }
+
+  const chips = (
+    <>
+      {isSuggestedGoal && overwrittenGoal !== '' && (
+        <Chip
+          title="Undo"
+          aria-label="Undo, back to your own words"
+          icon="undo"
+          onPress={() => form.setFieldValue('goal', overwrittenGoal)}
+        />
+      )}
+      {suggestedGoals.map(suggestion => (
+        <Chip
+          key={suggestion}
+          title={suggestion}
+          onPress={() => applySuggestion(suggestion)}
+        />
+      ))}
+    </>
+  );
 
   return (
     <View style={tw`gap-0.5`}>
@@ -33,7 +56,9 @@ export function GoalField({form, suggestedGoals, inputRef}: GoalFieldProps) {
         name="goal"
         label="Your small goal"
         placeholder="Something you could do on a busy day"
-        hint={chips.length > 0 ? 'Or start from one of these' : undefined}
+        hint={
+          suggestedGoals.length > 0 ? 'Or start from one of these' : undefined
+        }
         characterLimit={GOAL_MAX_LENGTH}
         multiline
         minLineCount={2}

@@ -41,8 +41,8 @@ export function HabitOfferCard() {
       </Text>
       <Text variant="caption" color="textSecondary">
         {habit
-          ? 'This was your last habit. Would you like it again?'
-          : 'Take a habit from a lesson and give it a day and a time.'}
+          ? 'Your last habit, if you’d like it again.'
+          : 'Pick one from a lesson and give it a time.'}
       </Text>
       <View style={tw`mt-2 flex-row flex-wrap gap-2`}>
         {habit && (

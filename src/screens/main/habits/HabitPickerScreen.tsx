@@ -22,7 +22,7 @@ export function HabitPickerScreen({
       surface="background"
       onBack={navigation.goBack}
       title="Choose a habit"
-      subtitle="These come from the lessons that have opened for you. Repeating one counts too.">
+      subtitle="Each comes from one of your lessons. Repeating one counts too.">
       {choices.some(({isDownloaded}) => !isDownloaded) && (
         <InlineMessage
           variant="info"

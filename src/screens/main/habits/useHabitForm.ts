@@ -11,8 +11,11 @@ import {
 } from '../../../domain/habits';
 import {goalSchema} from '../../../domain/validation';
 import type {MemberStackParams} from '../../../navigation/types';
+import {useHabitReminder} from './useHabitReminder';
 
 const schema = v.object({goal: goalSchema});
+
+export type HabitForm = ReturnType<typeof useHabitForm>;
 
 /** Only the goal is kept as a draft: a stored schedule could have passed. */
 export function useHabitForm(
@@ -29,9 +32,7 @@ export function useHabitForm(
   const [schedule, setSchedule] = useState<HabitSchedule>(
     () => editedHabit ?? getDefaultSchedule(weeklyHabits, today),
   );
-  const [isReminderOn, setIsReminderOn] = useState(
-    editedHabit?.reminder ?? false,
-  );
+  const reminder = useHabitReminder(editedHabit?.reminder ?? false);
 
   const form = useDraftForm(`habit/${lessonId}/${params.weekStart ?? 'new'}`, {
     schema,
@@ -45,7 +46,7 @@ export function useHabitForm(
         weekStart,
         weekday,
         time,
-        reminder: isReminderOn,
+        reminder: reminder.isOn,
       });
       onSaved();
     },
@@ -68,8 +69,7 @@ export function useHabitForm(
       timezone,
       editedHabit,
     }),
-    isReminderOn,
-    setIsReminderOn,
+    reminder,
     /** The undone habit that saving overwrites. */
     replacedHabit: isSameHabit || storedHabit?.doneAt ? undefined : storedHabit,
   };

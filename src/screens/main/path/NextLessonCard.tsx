@@ -14,14 +14,16 @@ import {useUnlockCondition} from './useUnlockCondition';
 
 function LockedLessonPreview({lesson}: {lesson: PathLesson}) {
   const formatLessonStatus = useLessonStatusFormatter();
-  const unlockCondition = useUnlockCondition([lesson]);
+  const unlockCondition = useUnlockCondition();
   return (
     <LessonPreview
       icon="lock-outline"
       tone="neutral"
       overline={`Next lesson · ${formatLessonStatus(lesson)}`}
       title={lesson.title}
-      caption={unlockCondition}
+      caption={
+        unlockCondition?.lessonId === lesson.id ? unlockCondition.message : null
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import {useMemberData} from '../../../context/MemberDataContext';
 import {getFocusArea} from '../../../domain/assessments';
 import {groupPathBySection} from '../../../domain/pathGroups';
-import type {NextLessonProps} from './LessonTimeline';
+import type {NextLessonProps} from './TimelineCard';
 import {SectionCard} from './SectionCard';
 
 export function PathBySection(nextLessonProps: NextLessonProps) {

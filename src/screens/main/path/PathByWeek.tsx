@@ -1,11 +1,10 @@
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {useFormatters, useTime} from '../../../context/TimeContext';
 import {groupPathByPeriod, type PathPeriod} from '../../../domain/pathGroups';
-import {LessonTimeline, type NextLessonProps} from './LessonTimeline';
+import {TimelineCard, type NextLessonProps} from './TimelineCard';
 
 function formatWeekRange({
   firstWeekNumber,
@@ -24,20 +23,21 @@ export function PathByWeek(nextLessonProps: NextLessonProps) {
   const {formatMonth} = useFormatters();
 
   return groupPathByPeriod(path, timezone).map((period, index) => (
-    <Card key={index} style={tw`pb-0`}>
-      <View style={tw`gap-0.5 pb-1`}>
-        <Text variant="label" color="textSecondary">
-          {formatWeekRange(period)}
-        </Text>
-        <Text variant="subheading">
-          {index === 0 ? 'When you joined' : formatMonth(period.startDate)}
-        </Text>
-      </View>
-      <LessonTimeline
-        lessons={period.lessons}
-        hasAreaLabels
-        {...nextLessonProps}
-      />
-    </Card>
+    <TimelineCard
+      key={index}
+      header={
+        <View style={tw`gap-0.5 pb-1`}>
+          <Text variant="label" color="textSecondary">
+            {formatWeekRange(period)}
+          </Text>
+          <Text variant="subheading">
+            {index === 0 ? 'When you joined' : formatMonth(period.startDate)}
+          </Text>
+        </View>
+      }
+      lessons={period.lessons}
+      hasAreaLabels
+      {...nextLessonProps}
+    />
   ));
 }

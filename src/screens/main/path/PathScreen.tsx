@@ -28,14 +28,14 @@ export function PathScreen() {
   const isLargeText = useIsLargeText();
   const [grouping, setGrouping] = useState<'section' | 'week'>('section');
   const nextLessonId = findNextLesson(path)?.id;
-  const {scrollRef, contentRef, anchorProps} = useScrollAnchor(
+  const {scrollRef, contentRef, anchor} = useScrollAnchor(
     `${grouping}/${nextLessonId}`,
   );
   useScrollToTop(scrollRef);
 
   const LessonGroups = grouping === 'section' ? PathBySection : PathByWeek;
   const header = (
-    <View style={tw`content-column gap-1 px-4 pb-2`}>
+    <View style={tw`content-column gap-1 border-b border-border px-4 pb-3`}>
       <TabHeader
         title="Your path"
         headerRight={
@@ -62,11 +62,8 @@ export function PathScreen() {
         refreshControl={<PullToRefresh onRefresh={refreshData} />}>
         <View ref={contentRef} collapsable={false}>
           {isLargeText && header}
-          <View style={tw`content-column gap-3 px-4 pb-6 pt-1`}>
-            <LessonGroups
-              nextLessonId={nextLessonId}
-              anchorProps={anchorProps}
-            />
+          <View style={tw`content-column gap-3 px-4 pb-6 pt-3`}>
+            <LessonGroups nextLessonId={nextLessonId} anchor={anchor} />
           </View>
         </View>
       </ScrollView>

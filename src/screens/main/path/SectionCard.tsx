@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -10,7 +9,7 @@ import {
   type PathSection,
 } from '../../../domain/pathGroups';
 import {formatCount} from '../../../utils/formatters';
-import {LessonTimeline, type NextLessonProps} from './LessonTimeline';
+import {TimelineCard, type NextLessonProps} from './TimelineCard';
 
 function formatProgress({isFinished, lessons}: PathSection): string {
   if (isFinished) {
@@ -31,39 +30,42 @@ export function SectionCard({
   const [expansionOverride, setExpansionOverride] = useState<boolean>();
   const isExpanded = expansionOverride ?? section.isCurrent;
 
-  return (
-    <Card style={tw`py-0`}>
-      <Touchable
-        aria-expanded={isExpanded}
-        onPress={() => setExpansionOverride(!isExpanded)}
-        style={tw.style(
-          'flex-row items-center gap-3 pt-4',
-          isExpanded ? 'pb-1' : 'pb-4',
-        )}>
-        <View style={tw`flex-1 gap-0.5`}>
-          <Text variant="label" color="textSecondary">
-            {`Section ${section.order} · `}
-            <Text
-              variant="label"
-              color={section.isFinished ? 'success' : 'textSecondary'}>
-              {formatProgress(section)}
-            </Text>
-            {section.isFocus && (
-              <>
-                {' · '}
-                <Text variant="label" color="accent">
-                  Your focus
-                </Text>
-              </>
-            )}
+  const header = (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => setExpansionOverride(!isExpanded)}
+      style={tw.style(
+        'flex-row items-center gap-3 pt-4',
+        isExpanded ? 'pb-1' : 'pb-4',
+      )}>
+      <View style={tw`flex-1 gap-0.5`}>
+        <Text variant="label" color="textSecondary">
+          {`Section ${section.order} · `}
+          <Text
+            variant="label"
+            color={section.isFinished ? 'success' : 'textSecondary'}>
+            {formatProgress(section)}
           </Text>
-          <Text variant="subheading">{section.title}</Text>
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-      </Touchable>
-      {isExpanded && (
-        <LessonTimeline lessons={section.lessons} {...nextLessonProps} />
-      )}
-    </Card>
+          {section.isFocus && (
+            <>
+              {' · '}
+              <Text variant="label" color="accent">
+                Your focus
+              </Text>
+            </>
+          )}
+        </Text>
+        <Text variant="subheading">{section.title}</Text>
+      </View>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </Touchable>
+  );
+
+  return (
+    <TimelineCard
+      header={header}
+      lessons={isExpanded ? section.lessons : []}
+      {...nextLessonProps}
+    />
   );
 }

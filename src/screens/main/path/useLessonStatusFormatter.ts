@@ -14,7 +14,7 @@ export function useLessonStatusFormatter(): (lesson: PathLesson) => string {
       return `Finished ${formatDate(getLocalDate(finishedAt, timezone))}`;
     }
     if (status === 'open') {
-      return `Ready to read · ${readingMinutes} min`;
+      return `Ready to read · ${readingMinutes}\u00A0min`;
     }
     // The store has granted access that the server has not yet verified.
     if (Date.parse(unlockAt) <= accessTime) {

@@ -2,26 +2,30 @@ import {useMemberData} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
 import {useFormatters, useTime} from '../../../context/TimeContext';
 import {getLocalDate} from '../../../domain/dates';
-import type {PathLesson} from '../../../domain/path';
 
-/**
- * Returns a sentence that qualifies unlock dates if `lessons` includes the
- * first one due after the member's access ends, and null otherwise.
- */
-export function useUnlockCondition(lessons: PathLesson[]): string | null {
+interface UnlockCondition {
+  /** The first lesson that is due after the member's access ends. */
+  lessonId: string;
+  message: string;
+}
+
+/** Returns null when access renews or already covers every unlock date. */
+export function useUnlockCondition(): UnlockCondition | null {
   const {path} = useMemberData();
   const {status, accessEndsAt, willRenew} = useMembership();
   const {timezone} = useTime();
   const {formatDate} = useFormatters();
-  const firstLessonAfterAccess = path.find(
+  const lesson = path.find(
     ({unlockAt}) => Date.parse(unlockAt) >= accessEndsAt,
   );
 
-  if (willRenew || !lessons.some(({id}) => id === firstLessonAfterAccess?.id)) {
+  if (willRenew || !lesson) {
     return null;
   }
   const endDate = formatDate(getLocalDate(accessEndsAt, timezone));
-  return status === 'trial'
-    ? `Your trial runs to ${endDate}. Later lessons open while you’re a member.`
-    : `Lessons after ${endDate} open while your membership continues.`;
+  const message =
+    status === 'trial'
+      ? `Your trial runs to ${endDate}. Later lessons open while you’re a member.`
+      : `Lessons after ${endDate} open while your membership continues.`;
+  return {lessonId: lesson.id, message};
 }

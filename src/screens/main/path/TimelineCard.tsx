@@ -1,3 +1,4 @@
+import {Fragment, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {FOCUS_AREAS} from '../../../components/focusAreas';
@@ -6,30 +7,32 @@ import {useTheme} from '../../../context/ThemeContext';
 import type {PathLesson} from '../../../domain/path';
 import {LessonRow} from './LessonRow';
 import {useLessonStatusFormatter} from './useLessonStatusFormatter';
-import type {ScrollAnchorProps} from './useScrollAnchor';
+import type {ScrollAnchor} from './useScrollAnchor';
 import {useUnlockCondition} from './useUnlockCondition';
 
 export interface NextLessonProps {
   nextLessonId: string | undefined;
-  /** Attached to the row of `nextLessonId`. */
-  anchorProps: ScrollAnchorProps;
+  /** Attached to the row of `nextLessonId` and to its card. */
+  anchor: ScrollAnchor;
 }
 
-interface LessonTimelineProps extends NextLessonProps {
+interface TimelineCardProps extends NextLessonProps {
+  header: ReactNode;
   lessons: PathLesson[];
   hasAreaLabels?: boolean;
 }
 
-/** Lesson rows joined by a vertical line. */
-export function LessonTimeline({
+/** A card of lesson rows joined by a vertical line. */
+export function TimelineCard({
+  header,
   lessons,
   hasAreaLabels = false,
   nextLessonId,
-  anchorProps,
-}: LessonTimelineProps) {
+  anchor,
+}: TimelineCardProps) {
   const {tw} = useTheme();
   const formatLessonStatus = useLessonStatusFormatter();
-  const unlockCondition = useUnlockCondition(lessons);
+  const unlockCondition = useUnlockCondition();
 
   function formatCaption(lesson: PathLesson): string {
     return hasAreaLabels && lesson.area
@@ -38,11 +41,25 @@ export function LessonTimeline({
   }
 
   return (
-    <View style={tw`pb-2`}>
+    <Card style={tw.style('py-0', lessons.length > 0 && 'pb-2')}>
+      <View
+        ref={
+          lessons.some(({id}) => id === nextLessonId) ? anchor.cardRef : null
+        }
+        collapsable={false}>
+        {header}
+      </View>
       {lessons.map((lesson, index) => (
-        <View key={lesson.id}>
+        <Fragment key={lesson.id}>
+          {lesson.id === unlockCondition?.lessonId && (
+            <Card variant="inset" style={tw`my-1`}>
+              <Text variant="caption" color="textSecondary">
+                {unlockCondition.message}
+              </Text>
+            </Card>
+          )}
           {lesson.id === nextLessonId && (
-            <View {...anchorProps} style={tw`absolute inset-0`} />
+            <View ref={anchor.rowRef} onLayout={anchor.onRowLayout} />
           )}
           <LessonRow
             lessonId={lesson.id}
@@ -53,15 +70,8 @@ export function LessonTimeline({
             isFirst={index === 0}
             isLast={index === lessons.length - 1}
           />
-        </View>
+        </Fragment>
       ))}
-      {unlockCondition && (
-        <Card variant="inset" style={tw`my-2`}>
-          <Text variant="caption" color="textSecondary">
-            {unlockCondition}
-          </Text>
-        </Card>
-      )}
-    </View>
+    </Card>
   );
 }
