@@ -1,6 +1,6 @@
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/test/support/resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
