@@ -36,7 +36,7 @@ def init_task_queue(app: Flask) -> None:
 
     celery = Celery(app.name, task_cls=TransactionalTask)
     celery.conf.update(
-        broker_url=app.config["REDIS_URL"] or "memory://",
+        broker_url=app.config["REDIS_URL"] or "memory://localhost",
         task_always_eager=not app.config["REDIS_URL"],
         task_ignore_result=True,
         # Every task is safe to repeat, so one that a worker crash interrupts is delivered again.

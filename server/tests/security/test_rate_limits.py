@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from footing.rate_limits import limiter
 from tests.account_requests import NEW_PASSWORD
 from tests.api_client import get_error
 from tests.factories import PASSWORD, log_in, open_app
@@ -11,6 +12,12 @@ from tests.ports import find_unused_port
 @pytest.fixture
 def config(config):
     return {**config, "RATELIMIT_ENABLED": True}
+
+
+@pytest.fixture(autouse=True)
+def reset_storage_fallback(monkeypatch):
+    """The limiter is global, and `init_app` keeps the fallback state of an earlier test."""
+    monkeypatch.setattr(limiter, "_storage_dead", False)
 
 
 def send_post(app, path, remote_address="192.0.2.1", **options):
