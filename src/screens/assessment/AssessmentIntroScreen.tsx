@@ -35,7 +35,7 @@ export function AssessmentIntroScreen({
         title={
           isRetake
             ? 'Let’s see where you are now'
-            : 'Let’s find your starting point'
+            : 'Find your starting\u00A0point'
         }
         message={`${lengthText} Any honest answer is a good one.`}
       />

@@ -11,7 +11,7 @@ import {useTheme} from '../../context/ThemeContext';
 import type {AuthScreenProps} from '../../navigation/types';
 
 /** Leaves room for the deletion notice. */
-const COMPACT_HEIGHT_RATIO = 0.3;
+const COMPACT_HEIGHT_RATIO = 0.28;
 
 export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>) {
   const {tw} = useTheme();
@@ -61,7 +61,7 @@ export function WelcomeScreen({navigation}: AuthScreenProps<'Welcome'>) {
             hasIconTile
             icon="lock-outline"
             title="Private to you"
-            subtitle="No feed, and nobody to keep up with."
+            subtitle="No feed, and no followers."
           />
         </View>
       </View>
