@@ -1,3 +1,4 @@
+import './cancelClickAfterDrag';
 import './polyfills';
 import {createRoot} from 'react-dom/client';
 import {DevEnvironment} from '../shell/DevEnvironment';

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createWin} from '../support/factories';
+import {pushFromOtherDevice} from '../support/otherDevice';
 import {
   fillField,
   openTab,
@@ -10,13 +11,15 @@ import {
 } from '../support/renderApp';
 import {renderWins, WIN_FIELD} from '../support/winActions';
 
+const WIN = createWin();
+
 async function chooseRowAction(name: string) {
   await pressButton('Edit or delete: Opened a savings pot');
   await pressButton(name);
 }
 
 async function renderRowAction(name: string) {
-  const environment = await renderWins({wins: [createWin()]});
+  const environment = await renderWins({wins: [WIN]});
   await chooseRowAction(name);
   return environment;
 }
@@ -32,10 +35,8 @@ async function restartOnWins({services}: TestEnvironment) {
   await openTab('Wins');
 }
 
-async function deleteWinsOnServer({server, services}: TestEnvironment) {
-  const account = server.findAccount('member@example.com')!;
-  account.snapshot = {...account.snapshot, wins: new Map()};
-  await resumeApp(services);
+function deleteOnOtherDevice(environment: TestEnvironment) {
+  return pushFromOtherDevice(environment, {type: 'win.delete', winId: WIN.id});
 }
 
 describe('editing', () => {
@@ -101,13 +102,13 @@ describe('when another device deletes the win being edited', () => {
   test('the sheet says so', async () => {
     const environment = await renderUnsavedEdit();
 
-    await deleteWinsOnServer(environment);
+    await deleteOnOtherDevice(environment);
 
     expect(screen.getByText(/deleted on another device/)).toBeOnTheScreen();
   });
 
   test('the text can be saved as a new win', async () => {
-    await deleteWinsOnServer(await renderUnsavedEdit());
+    await deleteOnOtherDevice(await renderUnsavedEdit());
 
     await pressButton('Save as a new win');
 
@@ -119,7 +120,7 @@ describe('when another device deletes the win being edited', () => {
   test('the text of a closed sheet stays reachable', async () => {
     const environment = await renderUnsavedEdit();
     await restartOnWins(environment);
-    await deleteWinsOnServer(environment);
+    await deleteOnOtherDevice(environment);
 
     await pressButton('See what you wrote');
 
@@ -131,7 +132,7 @@ describe('when another device deletes the win being edited', () => {
   test.each(['Save as a new win', 'Discard changes'])(
     '%s removes the notice',
     async buttonName => {
-      await deleteWinsOnServer(await renderUnsavedEdit());
+      await deleteOnOtherDevice(await renderUnsavedEdit());
 
       await pressButton(buttonName);
 

@@ -48,7 +48,7 @@ export function WeekStepper({
         variant="label"
         color="primary"
         align="center"
-        style={tw`min-w-26 shrink`}>
+        style={tw`min-w-26 shrink py-2`}>
         {formatDateRange(week)}
       </Text>
       <IconButton

@@ -30,7 +30,7 @@ export function WinDateField({date, onChange}: WinDatePickerProps) {
       <View
         role="radiogroup"
         aria-label={LABEL}
-        style={tw`flex-row flex-wrap gap-x-1.5`}>
+        style={tw`flex-row flex-wrap gap-1.5`}>
         <Chip
           title="Today"
           isSelected={date === today}
