@@ -21,7 +21,9 @@ function MemberRoot() {
   return (
     <MemberDataProvider snapshot={snapshot} content={content}>
       <MembershipProvider>
-        <MemberNavigator />
+        <AppLockGuard>
+          <MemberNavigator />
+        </AppLockGuard>
       </MembershipProvider>
     </MemberDataProvider>
   );
@@ -52,9 +54,7 @@ export function RootNavigator() {
     case 'signedIn':
       return (
         <MemberSessionProvider session={state.session}>
-          <AppLockGuard>
-            <MemberRoot />
-          </AppLockGuard>
+          <MemberRoot />
         </MemberSessionProvider>
       );
   }

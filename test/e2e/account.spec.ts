@@ -68,7 +68,9 @@ test('an expired member who subscribes gets the path back', async ({
   await page.getByRole('radio', {name: 'Monthly'}).tap();
   await page.getByRole('button', {name: 'Subscribe'}).tap();
 
-  await expect(page.getByRole('heading', {name: 'Your path'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Your path', exact: true}),
+  ).toBeVisible();
   expect((await member.fetchSnapshot()).user).toMatchObject({
     entitlement: 'active',
     entitlementEndsAt: expect.stringMatching(/^2027-02-14T/),
@@ -87,7 +89,9 @@ test('a purchase made offline is confirmed on reconnection', async ({
 
   await device.setOffline(false);
 
-  await expect(page.getByRole('heading', {name: 'Your path'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Your path', exact: true}),
+  ).toBeVisible();
   expect((await member.fetchSnapshot()).user.entitlement).toBe('active');
 });
 

@@ -1,10 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {renderAccountTab} from '../support/accountTab';
 import {
   advanceTime,
   fillField,
   openTab,
   pressButton,
+  renderSignedInApp,
+  restartApp,
 } from '../support/renderApp';
 
 async function addWin() {
@@ -95,4 +97,16 @@ test('asks before discarding a pending receipt', async () => {
   expect(
     screen.getByText(/purchase hasn’t reached your account/),
   ).toBeOnTheScreen();
+});
+
+test('asks before discarding draft assessment answers', async () => {
+  const {services} = await renderSignedInApp({assessments: []});
+  await pressButton('Begin');
+  await userEvent.press(screen.getAllByRole('radio')[0]);
+  await restartApp(services);
+  await pressButton('Your account');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/answers you haven’t sent yet/)).toBeOnTheScreen();
 });

@@ -64,5 +64,6 @@ test('subscribing during the trial', async ({page, device, clock}) => {
     page.getByText(/^Your subscription has ended/).last(),
   ).toBeVisible();
   await expect(page.getByText(/membership is active/)).toBeHidden();
+  await expect(device.notification).toBeHidden();
   await captureScreen(page, 'paywall-subscription-ended');
 });

@@ -8,7 +8,7 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import {SignOutButton} from '../main/account/SignOutButton';
 
 const TITLE = 'Footing is locked';
-const FAILURE_MESSAGE = 'That didn’t unlock it. You can try again.';
+const FAILURE_MESSAGE = 'That didn’t unlock it. Try again.';
 
 /** Android's back button must not reach the covered screens and sheets. */
 function handleBackPress(): boolean {
@@ -35,7 +35,7 @@ export function LockScreen({hasFailed, onUnlock}: LockScreenProps) {
 
   return (
     <LandscapeScreen
-      heightRatio={0.48}
+      heightRatio={0.46}
       footer={
         <>
           <Button title="Unlock" onPress={onUnlock} />
@@ -45,9 +45,7 @@ export function LockScreen({hasFailed, onUnlock}: LockScreenProps) {
       <EmptyState
         illustration={<IconTile icon="lock-outline" />}
         title={TITLE}
-        message={
-          hasFailed ? FAILURE_MESSAGE : 'Unlock it as you unlock your phone.'
-        }
+        message={hasFailed ? FAILURE_MESSAGE : 'Unlock it like your phone.'}
       />
     </LandscapeScreen>
   );

@@ -28,16 +28,16 @@ export function AccountScreen({navigation}: TabScreenProps<'Account'>) {
   return (
     <TabScreen title="Account" onRefresh={refreshData}>
       <ProfileCard onSubscribe={() => navigation.navigate('Subscribe')} />
-      {latestAssessment && (
-        <RowGroup title="Your progress">
+      <RowGroup title="Your progress">
+        {latestAssessment && (
           <RetakeRow onPress={() => navigation.navigate('RetakeIntro')} />
-          <ListRow
-            icon="chart-bar"
-            title="Past reports"
-            onPress={() => navigation.navigate('PastReports')}
-          />
-        </RowGroup>
-      )}
+        )}
+        <ListRow
+          icon="chart-bar"
+          title="Past reports"
+          onPress={() => navigation.navigate('PastReports')}
+        />
+      </RowGroup>
       <RowGroup title="On this phone">
         <DailyReminderRow />
         <AppLockRow />

@@ -6,6 +6,7 @@ import {useMemberSession} from '../../../context/MemberSessionContext';
 import {useSessionManager} from '../../../context/SessionContext';
 import type {SyncEngine} from '../../../services/sync/SyncEngine';
 import {useAsyncAction} from '../../../utils/useAsyncAction';
+import {useAssessmentDraft} from '../../assessment/useAssessmentDraft';
 import {describeUnsyncedData} from './unsyncedData';
 
 const SYNC_TIMEOUT_MS = 3_000;
@@ -25,6 +26,7 @@ function attemptSync(syncEngine: SyncEngine): Promise<void> {
 export function SignOutButton() {
   const sessionManager = useSessionManager();
   const session = useMemberSession();
+  const assessmentDraft = useAssessmentDraft();
   const [warning, setWarning] = useState<string | null>(null);
 
   async function signOut() {
@@ -37,7 +39,10 @@ export function SignOutButton() {
     if (pendingMutations.length > 0 || pendingReceipt) {
       await attemptSync(session.syncEngine);
     }
-    const description = describeUnsyncedData(session.store.getState());
+    const description = describeUnsyncedData(
+      session.store.getState(),
+      assessmentDraft.readDraft() !== undefined,
+    );
     if (description) {
       setWarning(description);
     } else {

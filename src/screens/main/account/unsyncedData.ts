@@ -2,11 +2,10 @@ import type {MemberState} from '../../../services/storage/memberState';
 import {formatCount} from '../../../utils/formatters';
 
 /** Returns a warning that lists what signing out erases, or null if nothing is lost. */
-export function describeUnsyncedData({
-  pendingMutations,
-  rejectedMutations,
-  pendingReceipt,
-}: MemberState): string | null {
+export function describeUnsyncedData(
+  {pendingMutations, rejectedMutations, pendingReceipt}: MemberState,
+  hasAssessmentDraft: boolean,
+): string | null {
   const changeCount = pendingMutations.length + rejectedMutations.length;
   const sentences: string[] = [];
   if (changeCount > 0) {
@@ -19,6 +18,11 @@ export function describeUnsyncedData({
   }
   if (rejectedMutations.length > 0) {
     sentences.push('To read what couldn’t be saved, stay and choose Review.');
+  }
+  if (hasAssessmentDraft) {
+    sentences.push(
+      'The assessment answers you haven’t sent yet will be erased.',
+    );
   }
   if (pendingReceipt) {
     sentences.push(

@@ -27,9 +27,13 @@ export function MembershipOffer({
   children,
 }: MembershipOfferProps) {
   const {tw} = useTheme();
-  const product = selection.selectedProduct;
+  // An unconfirmed purchase can be for a plan other than the selected one.
+  const product = purchase.isUnconfirmed
+    ? undefined
+    : selection.selectedProduct;
 
   return (
+    // The links' touch targets replace the screen's bottom padding.
     <View style={tw`-mb-7 grow gap-3.5`}>
       <View style={tw`gap-1`}>
         <Text variant="heading">{title}</Text>
