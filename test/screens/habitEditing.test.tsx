@@ -67,5 +67,5 @@ test('names a habit that another device has saved since', async () => {
     goal: 'Read one page',
   });
 
-  expect(screen.getByText(/replaces “Read one page”/)).toBeOnTheScreen();
+  expect(screen.getByText('Replaces “Read one page”')).toBeOnTheScreen();
 });

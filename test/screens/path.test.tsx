@@ -158,9 +158,7 @@ describe('unlock dates outside the member’s access', () => {
     await resumeApp(services, '2027-01-27T09:00:00.000Z');
 
     expect(
-      getButton(
-        'One home for money mail. Opens after your membership is confirmed',
-      ),
+      getButton('Give it a name. Opens after your membership is confirmed'),
     ).toBeDisabled();
   });
 });

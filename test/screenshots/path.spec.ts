@@ -39,6 +39,15 @@ test('reader', async ({page, device}) => {
   await captureScreen(page, 'lesson-end');
 });
 
+test('lesson with a list', async ({page, device}) => {
+  await device.openAsDemoMember('day8');
+  await openPath(page);
+  await page.getByRole('button', {name: /How we think about money/}).click();
+  await page.getByRole('button', {name: /^The stories you inherited/}).click();
+  await page.getByRole('list').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'lesson-list');
+});
+
 test('finished lesson', async ({page, device}) => {
   await device.openAsDemoMember('day8');
   await openPath(page);

@@ -1,5 +1,5 @@
 import type {FormikProps} from 'formik';
-import {useState, type Ref} from 'react';
+import {useRef, useState, type Ref} from 'react';
 import {ScrollView, View, type TextInput} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {FormField} from '../../../components/FormField';
@@ -18,6 +18,7 @@ export function GoalField({form, suggestedGoals, inputRef}: GoalFieldProps) {
   const {tw} = useTheme();
   const isLargeText = useIsLargeText();
   const [overwrittenGoal, setOverwrittenGoal] = useState('');
+  const scrollRef = useRef<ScrollView>(null);
   const {goal} = form.values;
   const isSuggestedGoal = suggestedGoals.includes(goal);
 
@@ -69,6 +70,9 @@ export function GoalField({form, suggestedGoals, inputRef}: GoalFieldProps) {
         <View style={tw`items-start gap-1`}>{chips}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
+          // Reveals Undo when it is inserted before the suggestions.
+          onContentSizeChange={() => scrollRef.current?.scrollTo({x: 0})}
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}

@@ -26,7 +26,7 @@ export function PathByWeek(nextLessonProps: NextLessonProps) {
     <TimelineCard
       key={index}
       header={
-        <View style={tw`gap-0.5 pb-1`}>
+        <View style={tw`gap-0.5 pb-1 pt-4`}>
           <Text variant="label" color="textSecondary">
             {formatWeekRange(period)}
           </Text>

@@ -1,7 +1,7 @@
 import {useRef, type RefObject} from 'react';
 import {useWindowDimensions, type ScrollView, type View} from 'react-native';
 
-const CARD_GAP = 12;
+const CARD_TOP_MARGIN = 8;
 
 export interface ScrollAnchor {
   cardRef: RefObject<View | null>;
@@ -38,7 +38,8 @@ export function useScrollAnchor(anchorKey: string) {
     scrolledKeyRef.current = anchorKey;
     const cardTop = await measureTop(cardRef.current);
     const minOffset = (await measureTop(rowRef.current)) - maxRowOffset;
-    const y = minOffset > 0 ? Math.max(cardTop - CARD_GAP, minOffset) : 0;
+    const y =
+      minOffset > 0 ? Math.max(cardTop - CARD_TOP_MARGIN, minOffset) : 0;
     scrollRef.current?.scrollTo({y, animated: false});
   }
 
