@@ -23,6 +23,7 @@ test('acceptance 5: a second check-in shows the first and creates no record', as
   await expect(
     page.getByRole('dialog', {name: 'Today’s check-in'}),
   ).toContainText('Opened the post');
+  await expect(page.getByRole('button', {name: 'Save check-in'})).toBeHidden();
   await expect
     .poll(fetchCheckIns)
     .toMatchObject([{localDate: '2027-01-14', note: 'Opened the post'}]);

@@ -1,25 +1,16 @@
-import Animated, {
-  clamp,
-  Easing,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Text} from '../../../components/Text';
+import {useAnimatedProgress} from '../../../components/useAnimatedProgress';
 
 const SLIDE_DISTANCE = 22;
-const SLIDE_TIMING = {duration: 700, easing: Easing.inOut(Easing.cubic)};
 
-/** A numeral that slides up into position when `count` increases. */
+/** A numeral that slides up into position on mount. A new `key` replays it. */
 export function AnimatedCount({count}: {count: number}) {
-  const animatedCount = useDerivedValue(() => withTiming(count, SLIDE_TIMING));
-  const slideStyle = useAnimatedStyle(() => {
-    const remainingFraction = clamp(count - animatedCount.get(), 0, 1);
-    return {
-      opacity: 1 - remainingFraction,
-      transform: [{translateY: remainingFraction * SLIDE_DISTANCE}],
-    };
-  });
+  const progress = useAnimatedProgress(1, {durationMs: 900});
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{translateY: (1 - progress.get()) * SLIDE_DISTANCE}],
+  }));
 
   return (
     <Animated.View style={slideStyle}>

@@ -17,7 +17,7 @@ function StreakFigure({count, unit, caption}: StreakFigureProps) {
   return (
     <View accessible aria-label={`${count} ${unit}. ${caption}`}>
       <View style={tw`flex-row flex-wrap items-end gap-x-2`}>
-        <AnimatedCount count={count} />
+        <AnimatedCount key={count} count={count} />
         <Text variant="headline" color="onHero" style={tw`shrink pb-1.5`}>
           {unit}
         </Text>

@@ -33,7 +33,7 @@ export function TrialEndNotice() {
         icon="calendar-clock-outline"
         hasIconTile
         title={`Your trial ends ${endDay} at ${endTime}`}
-        subtitle="You won’t be charged, and everything you’ve written stays saved."
+        subtitle="You won’t be charged, and all you’ve written stays saved."
       />
     </Card>
   );
