@@ -10,6 +10,7 @@ import click
 import gevent
 import psycopg
 from flask import Flask
+from gevent.event import Event
 from gevent.pywsgi import WSGIServer
 
 from dev.app import create_app
@@ -35,11 +36,14 @@ def run_server(host: str, port: int, recreate_database: bool) -> None:
 
     listener = _open_listener(host, port)
     server = WSGIServer(listener, app, log=None)
+    stop_event = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        gevent.signal_handler(signal_number, server.stop)
+        gevent.signal_handler(signal_number, stop_event.set)
     configure_logging(os.environ.get("LOG_LEVEL") or logging.WARNING)
+    server.start()
     print(f"API listening on http://{host}:{listener.getsockname()[1]}", flush=True)
-    server.serve_forever()
+    stop_event.wait()
+    server.stop()
 
 
 def _prepare_database(app: Flask, should_recreate: bool) -> None:

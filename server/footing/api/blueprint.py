@@ -5,6 +5,7 @@ import flask_smorest
 from flask import Request
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from footing.api.schemas import convert_to_camel_case
 
@@ -14,6 +15,9 @@ View = Callable[..., Any]
 class JsonBodyParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> object:  # noqa: ARG002
         """Parse the body with the application's JSON provider, whatever its Content-Type."""
+        # Werkzeug truncates a chunked body at the size limit without raising an error.
+        if req.content_length is None and len(req.get_data()) == req.max_content_length:
+            raise RequestEntityTooLarge
         return req.get_json(force=True)
 
 

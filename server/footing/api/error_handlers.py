@@ -1,15 +1,13 @@
 """Converts every exception to the API's one error shape."""
 
 import logging
-from collections.abc import Iterator, Mapping
-from typing import Any
 
 from flask import Flask, Response, jsonify
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, UnprocessableEntity
 
-from footing.api.schemas import ErrorSchema
+from footing.api.schemas import ErrorSchema, flatten_field_errors
 from footing.config import MAX_REQUEST_BYTES
 from footing.errors import HTTP_STATUS_BY_CODE, ApiError, ErrorCode
 
@@ -36,17 +34,6 @@ def create_error_response(error: ApiError) -> Response:
     response = jsonify(ErrorSchema().dump(error))
     response.status_code = HTTP_STATUS_BY_CODE[error.code]
     return response
-
-
-def flatten_field_errors(
-    messages: Mapping[Any, Any], prefix: str = ""
-) -> Iterator[tuple[str, list[str]]]:
-    """Yield marshmallow's nested `messages` under dotted paths such as `answers.0.value`."""
-    for key, value in messages.items():
-        if isinstance(value, Mapping):
-            yield from flatten_field_errors(value, f"{prefix}{key}.")
-        else:
-            yield f"{prefix}{key}", value
 
 
 def _handle_validation_error(error: UnprocessableEntity) -> Response:

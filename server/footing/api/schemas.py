@@ -1,3 +1,4 @@
+from collections.abc import Iterator, Mapping
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, fields, validate
@@ -8,6 +9,17 @@ from footing.errors import HTTP_STATUS_BY_CODE
 def convert_to_camel_case(snake_case_name: str) -> str:
     first_word, *other_words = snake_case_name.split("_")
     return first_word + "".join(word.title() for word in other_words)
+
+
+def flatten_field_errors(
+    messages: Mapping[Any, Any], prefix: str = ""
+) -> Iterator[tuple[str, list[str]]]:
+    """Yield marshmallow's nested `messages` under dotted paths such as `answers.0.value`."""
+    for key, value in messages.items():
+        if isinstance(value, Mapping):
+            yield from flatten_field_errors(value, f"{prefix}{key}.")
+        else:
+            yield f"{prefix}{key}", value
 
 
 class ApiSchema(Schema):

@@ -10,6 +10,7 @@ import frontmatter
 import yaml
 from marshmallow import Schema, ValidationError
 
+from footing.api.schemas import flatten_field_errors
 from footing.content.file_schemas import (
     LessonFrontMatterSchema,
     QuestionFileSchema,
@@ -45,7 +46,7 @@ def read_content(directory: Path) -> list[ContentRecord]:
         *_read_yaml_list(directory / "questions.yaml", Question, QuestionFileSchema()),
         *_read_yaml_list(directory / "stages.yaml", Stage, StageFileSchema()),
         *_read_yaml_list(directory / "sections.yaml", Section, SectionFileSchema()),
-        *map(_read_lesson, sorted(directory.glob("lessons/[!.]*.md"))),
+        *map(_read_lesson, sorted(directory.glob("lessons/[!.]*"))),
     ]
     _require_unique_keys(records)
     return records
@@ -54,6 +55,8 @@ def read_content(directory: Path) -> list[ContentRecord]:
 def _read_yaml_list(path: Path, model: type[Base], schema: Schema) -> list[ContentRecord]:
     with _convert_file_errors(path):
         items = yaml.safe_load(path.read_text(FILE_ENCODING))
+        if not isinstance(items, list):
+            raise ContentFileError(path, "The file must contain a YAML list.")
         return [ContentRecord(path, model, values) for values in schema.load(items, many=True)]
 
 
@@ -81,5 +84,9 @@ def _convert_file_errors(path: Path) -> Iterator[None]:
         yield
     except UnicodeDecodeError as error:
         raise ContentFileError(path, "The file must be saved as UTF-8.") from error
-    except (OSError, ValueError, ValidationError, yaml.YAMLError) as error:
+    except ValidationError as error:
+        field_errors = flatten_field_errors(error.messages_dict)
+        reason = " ".join(f"{name}: {' '.join(messages)}" for name, messages in field_errors)
+        raise ContentFileError(path, reason) from error
+    except (OSError, ValueError, yaml.YAMLError) as error:
         raise ContentFileError(path, error) from error

@@ -8,6 +8,8 @@ from footing.content.models import LessonBlock
 
 def parse_lesson_body(markdown: str) -> list[LessonBlock]:
     """Return the blocks of `markdown`, or raise ValueError for markup that has no block type."""
+    # Pasted text can have a no-break space after "##" or "-", which would hide the marker.
+    markdown = markdown.replace("\N{NO-BREAK SPACE}", " ")
     nodes = SyntaxTreeNode(MarkdownIt().enable("table").parse(markdown)).children
     if not nodes:
         raise ValueError("The lesson body is empty.")

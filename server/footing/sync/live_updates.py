@@ -5,6 +5,7 @@ exist in the database. A revoked session therefore receives nothing, whichever p
 socket, and even if Redis was unreachable when it was revoked.
 """
 
+import logging
 from functools import partial
 from uuid import UUID
 
@@ -30,6 +31,10 @@ MAX_MESSAGE_BYTES = 4096
 
 SESSION_IDS_QUERY = select(UserSession.id).where(UserSession.user_id == bindparam("user_id"))
 
+# At lower levels the libraries log every packet, including the one with the token.
+socket_logger = logging.getLogger(__name__)
+socket_logger.setLevel(logging.ERROR)
+
 
 def init_live_updates(app: Flask) -> None:
     """Serve Socket.IO. Events reach other processes only when REDIS_URL is set."""
@@ -47,6 +52,8 @@ def init_live_updates(app: Flask) -> None:
         cors_allowed_origins="*",
         cors_credentials=False,
         max_http_buffer_size=MAX_MESSAGE_BYTES,
+        logger=socket_logger,
+        engineio_logger=socket_logger,
     )
     socketio.on_event("connect", _authenticate_socket)
 
