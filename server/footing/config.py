@@ -49,6 +49,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "RATELIMIT_ENABLED": True,
         "RATELIMIT_KEY_PREFIX": redis_key_prefix,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        # A stalled Redis delays a sign-in by these timeouts, in seconds.
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 0.2, "socket_timeout": 0.2},
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "SQLALCHEMY_DATABASE_URI": parse_database_url(environment["DATABASE_URL"]),
         "SQLALCHEMY_ENGINE_OPTIONS": {

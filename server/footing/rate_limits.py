@@ -21,7 +21,6 @@ from footing.api.fields import EmailField
 from footing.auth.decorators import get_current_session
 from footing.errors import ApiError, ErrorCode
 
-REDIS_TIMEOUT_SECONDS = 1
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
@@ -58,10 +57,6 @@ limiter = Limiter(
     # While Redis is unreachable, each worker enforces the same limits from its own memory.
     in_memory_fallback_enabled=True,
     swallow_errors=True,
-    storage_options={
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
-    },
 )
 
 limit_signups = limiter.limit("30 per hour")
@@ -92,7 +87,7 @@ def limit_code_requests(view: View) -> View:
 
 
 def init_rate_limits(app: Flask) -> None:
-    """Apply the settings RATELIMIT_ENABLED and RATELIMIT_STORAGE_URI."""
+    """Apply the RATELIMIT_* settings."""
     limiter.init_app(app)
     app.register_error_handler(RateLimitExceeded, _handle_rate_limit_error)
 
