@@ -74,7 +74,8 @@ test('a swipe reveals Delete', async ({page, device}) => {
   await addWin(page);
 
   await swipeElement(page.getByLabel(WIN_LABEL), {x: -140});
-  await page.getByText('Delete', {exact: true}).first().tap();
+  // Chromium uses a tap directly after a swipe to stop its fling.
+  await page.getByText('Delete', {exact: true}).first().click();
 
   await expect(page.getByRole('alertdialog')).toContainText(WIN_TEXT);
 });

@@ -6,7 +6,6 @@ import {
   openTab,
   pressButton,
   restartApp,
-  resumeApp,
   type TestEnvironment,
 } from '../support/renderApp';
 import {renderWins, WIN_FIELD} from '../support/winActions';

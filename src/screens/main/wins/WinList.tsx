@@ -7,6 +7,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {TrophyIllustration} from '../../../components/illustrations/TrophyIllustration';
 import {PullToRefresh} from '../../../components/PullToRefresh';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useRefresh} from '../../../context/MemberSessionContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {useFormatters} from '../../../context/TimeContext';
@@ -50,6 +51,7 @@ interface WinListProps {
 
 export const WinList = memo(({wins, onAction}: WinListProps) => {
   const {tw} = useTheme();
+  const isLargeText = useIsLargeText();
   const refreshData = useRefresh();
   const listRef = useRef<SectionList<Win, MonthSection>>(null);
   const openRowRef = useRef<SwipeableMethods>(null);
@@ -69,7 +71,7 @@ export const WinList = memo(({wins, onAction}: WinListProps) => {
       sections={sections}
       keyExtractor={getWinKey}
       windowSize={WINDOW_SIZE}
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={!isLargeText}
       renderSectionHeader={({section}) => <MonthHeader section={section} />}
       renderSectionFooter={() => <View style={tw`h-1.5`} />}
       renderItem={({item, index, section}) => (
