@@ -49,16 +49,18 @@ export function createFormatters({
 
   const shortDateOptions = {day: 'numeric', month: 'short'} as const;
   const formatShortDate = createDayFormatter(shortDateOptions);
-  const formatRangeStart = createDateFormatter(region, shortDateOptions);
+  const formatDayAndMonth = createDateFormatter(region, shortDateOptions);
 
   return {
     /** 14 January */
     formatDate: createDayFormatter({day: 'numeric', month: 'long'}),
     /** 14 Jan */
     formatShortDate,
+    /** 14 Jan, in any year */
+    formatDayAndMonth,
     /** 11 Jan to 17 Jan */
     formatDateRange: ({firstDate, lastDate}: DateRange): string =>
-      `${formatRangeStart(firstDate)} to ${formatShortDate(lastDate)}`,
+      `${formatDayAndMonth(firstDate)} to ${formatShortDate(lastDate)}`,
     /** Thursday 14 January */
     formatFullDate: createDayFormatter({
       weekday: 'long',

@@ -45,6 +45,12 @@ describe('list', () => {
     expect(screen.queryByLabelText(/^Edit or delete/)).not.toBeOnTheScreen();
   });
 
+  test('omits the year from a row of an earlier year', async () => {
+    await renderWins({wins: [createWin({date: '2026-12-29'})]});
+
+    expect(screen.getByText('Your win · 29 Dec')).toBeOnTheScreen();
+  });
+
   test('mounts only the first rows of 2,000 wins', async () => {
     await renderWins({wins: Array.from({length: 2000}, () => createWin())});
 

@@ -33,7 +33,7 @@ const WIN_TYPES: Record<Win['type'], WinTypeStyle> = {
 /** A win's icon, text, type and date. */
 export function WinSummary({win}: {win: Win}) {
   const {tw} = useTheme();
-  const {formatDate, formatShortDate} = useFormatters();
+  const {formatDate, formatDayAndMonth} = useFormatters();
   const isLargeText = useIsLargeText();
   const {label, icon, tone} = WIN_TYPES[win.type];
 
@@ -46,7 +46,7 @@ export function WinSummary({win}: {win: Win}) {
       <View style={tw`shrink gap-0.5`}>
         <Text variant="bodyStrong">{win.text}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${label} · ${formatShortDate(win.date)}`}
+          {`${label} · ${formatDayAndMonth(win.date)}`}
         </Text>
       </View>
     </View>
