@@ -122,6 +122,10 @@ export class SessionManager extends ObservableState<SessionState> {
   private startSession({token, user}: Session): Promise<void> {
     const credentials = {userId: user.id, token};
     return this.transitionMutex.runExclusive(async () => {
+      // Sign-in requests can overlap, and only the first response opens a session.
+      if (this.getState().status === 'signedIn') {
+        return;
+      }
       await this.services.credentialStore.writeCredentials(credentials);
       await this.openSession(credentials);
     });

@@ -135,3 +135,18 @@ test('a late 401 for the previous account leaves the next one signed in', async 
 
   expect(app.session.userId).toBe('other-user');
 });
+
+test('a late sign-in response does not replace the open session', async () => {
+  const {app, server} = await createSyncedApp();
+  server.addAccount({user: OTHER_USER});
+  await app.signOut();
+  const resumeRequest = server.suspendNextRequest('POST /auth/login');
+  const slowSignIn = app.sessionManager.signIn(LOGIN);
+  await flushPromises();
+  await app.sessionManager.signIn(OTHER_LOGIN);
+
+  resumeRequest();
+  await slowSignIn;
+
+  expect(app.session.userId).toBe('other-user');
+});
