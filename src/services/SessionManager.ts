@@ -165,6 +165,9 @@ export class SessionManager extends ObservableState<SessionState> {
         return;
       }
       const email = session.store.getState().snapshot?.user.email;
+      // The token goes first. With a token and no stored `preferences`, the next
+      // launch would open the account without the app lock.
+      await this.services.credentialStore.clearCredentials();
       if (reason === 'expired') {
         await session.store.close();
       } else {
@@ -172,7 +175,6 @@ export class SessionManager extends ObservableState<SessionState> {
       }
       session.syncEngine.stop();
       this.setState({status: 'signedOut', reason, email});
-      await this.services.credentialStore.clearCredentials();
       await session.reminderScheduler.reconcileReminders([]);
     });
   }

@@ -28,6 +28,21 @@ test('signing out offline erases the token and the member’s data', async () =>
   expect(await services.storage.getAllKeys()).toEqual(['installation']);
 });
 
+test('a sign-out that cannot remove the token keeps the app lock on', async () => {
+  const {app, services} = await createSyncedApp();
+  await app.session.store.updateState(({preferences}) => ({
+    preferences: {...preferences, isAppLockEnabled: true},
+  }));
+  jest
+    .spyOn(services.credentialStore, 'clearCredentials')
+    .mockRejectedValue(new Error('Keychain is unavailable'));
+
+  await app.signOut().catch(() => {});
+  await app.restartProcess();
+
+  expect(app.state.preferences.isAppLockEnabled).toBe(true);
+});
+
 test('signing out cancels scheduled reminders', async () => {
   const {app, services} = await createSyncedApp();
   await services.push.scheduleLocal({
