@@ -201,8 +201,10 @@ describe('restore', () => {
 
     expect(screen.getByText(/no current subscription/)).toBeOnTheScreen();
   });
+});
 
-  test('does not confirm a subscription that has ended', async () => {
+describe('restore of a subscription that has ended', () => {
+  async function renderWithExpiredReceipt() {
     const {server, services} = await renderPaywall();
     jest
       .spyOn(services.billing, 'restore')
@@ -211,9 +213,25 @@ describe('restore', () => {
       status: 200,
       body: EXPIRED_TRIAL_USER,
     }));
+    return server;
+  }
+
+  test('is not confirmed', async () => {
+    await renderWithExpiredReceipt();
 
     await pressButton('Restore purchases');
 
     expect(screen.getByText(/no current subscription/)).toBeOnTheScreen();
+  });
+
+  test('offers Subscribe again once a retry is answered', async () => {
+    const server = await renderWithExpiredReceipt();
+    server.isOffline = true;
+    await pressButton('Restore purchases');
+    server.isOffline = false;
+
+    await pressButton('Check again');
+
+    expect(screen.getByRole('button', {name: 'Subscribe'})).toBeEnabled();
   });
 });

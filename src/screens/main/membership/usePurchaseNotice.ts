@@ -1,4 +1,7 @@
-import {useStoredValue} from '../../../context/MemberSessionContext';
+import {
+  useStoredValue,
+  useSyncStatus,
+} from '../../../context/MemberSessionContext';
 import {useMembership} from '../../../context/MembershipContext';
 import {ApiError} from '../../../services/api/ApiError';
 import {getErrorMessage} from '../../../utils/errorMessages';
@@ -59,10 +62,13 @@ export function usePurchaseNotice(
   const pendingReceipt = useStoredValue('pendingReceipt');
   const rejectedReceipt = useStoredValue('rejectedReceipt');
   const isSubscribed = useMembership().status === 'active';
+  // A sync can fail after the receipt is answered, before it pulls `user`.
+  const isUserStale =
+    useSyncStatus().error !== null && outcome === 'unconfirmed';
 
   const isUnconfirmed =
     pendingReceipt !== null ||
-    (outcome === 'unconfirmed' && !isSubscribed && !rejectedReceipt);
+    (isUserStale && !isSubscribed && !rejectedReceipt);
 
   function getNotice(): Notice | undefined {
     if (outcome && outcome in NOTICES_BY_OUTCOME) {
