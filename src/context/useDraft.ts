@@ -8,7 +8,7 @@ export interface Draft<Value> {
 }
 
 /** Keeps unsaved input under `key`, across dismissals and restarts. */
-export function useDraft<Value>(key: string): Draft<Value> {
+export function useDraft<Value extends object>(key: string): Draft<Value> {
   const {store} = useMemberSession();
   return useMemo(
     () => ({

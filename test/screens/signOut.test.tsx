@@ -1,5 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {renderAccountTab} from '../support/accountTab';
+import {dismissSheet} from '../support/checkIns';
 import {
   advanceTime,
   fillField,
@@ -8,19 +9,18 @@ import {
   renderSignedInApp,
   restartApp,
 } from '../support/renderApp';
+import {addWin, WIN_FIELD} from '../support/winActions';
 
-async function addWin() {
+async function addWinFromAccountTab() {
   await openTab('Today');
-  await pressButton('Add a win');
-  await fillField('What went well?', 'Opened a savings pot');
-  await pressButton('Save win');
+  await addWin('Opened a savings pot');
   await openTab('Account');
 }
 
 async function renderWithUnsyncedWin() {
   const environment = await renderAccountTab();
   environment.server.isOffline = true;
-  await addWin();
+  await addWinFromAccountTab();
   return environment;
 }
 
@@ -46,7 +46,7 @@ test('syncs a pending mutation before signing out', async () => {
 test('asks after three seconds when the sync is unanswered', async () => {
   const {server} = await renderAccountTab();
   server.suspendNextRequest('POST /sync');
-  await addWin();
+  await addWinFromAccountTab();
 
   await pressButton('Sign out');
   await advanceTime(3_000);
@@ -78,7 +78,7 @@ test('Sign out anyway erases the unsynced win', async () => {
 test('asks before discarding the text of a rejected mutation', async () => {
   const {server} = await renderAccountTab();
   server.rejectionCode = 'win_limit_exceeded';
-  await addWin();
+  await addWinFromAccountTab();
 
   await pressButton('Sign out');
 
@@ -109,4 +109,38 @@ test('asks before discarding draft assessment answers', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText(/answers you haven’t sent yet/)).toBeOnTheScreen();
+});
+
+describe('with text left in a dismissed sheet', () => {
+  async function renderWithDraft(
+    buttonName: string,
+    label: string,
+    text: string,
+  ) {
+    const environment = await renderSignedInApp();
+    await pressButton(buttonName);
+    await fillField(label, text);
+    await dismissSheet();
+    await openTab('Account');
+    return environment;
+  }
+
+  test.each([
+    ['Check in', 'Private note'],
+    ['Add a win', WIN_FIELD],
+  ])('asks before discarding the draft of "%s"', async (buttonName, label) => {
+    await renderWithDraft(buttonName, label, 'Half a sentence');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/started writing/)).toBeOnTheScreen();
+  });
+
+  test('does not ask when the text is blank', async () => {
+    const {services} = await renderWithDraft('Add a win', WIN_FIELD, ' ');
+
+    await pressButton('Sign out');
+
+    expect(services.credentialStore.credentials).toBeNull();
+  });
 });

@@ -9,7 +9,7 @@ import {
   type StoredValues,
 } from './serialization';
 
-type Drafts = Record<string, unknown>;
+type Drafts = Record<string, object | undefined>;
 
 /** One member's state. Subscribers only ever see state that is on disk. */
 export class MemberStore extends ObservableState<MemberState> {
@@ -53,7 +53,11 @@ export class MemberStore extends ObservableState<MemberState> {
     );
   }
 
-  getDraft(key: string): unknown {
+  listDrafts(): object[] {
+    return Object.values(this.drafts).filter(draft => draft !== undefined);
+  }
+
+  getDraft(key: string): object | undefined {
     return this.drafts[key];
   }
 
@@ -61,7 +65,7 @@ export class MemberStore extends ObservableState<MemberState> {
    * Keeps unsaved form input; `undefined` removes it. If the write fails, the
    * draft stays in memory, and saving the form reports the storage failure.
    */
-  setDraft(key: string, draft: unknown): void {
+  setDraft(key: string, draft: object | undefined): void {
     this.drafts = {...this.drafts, [key]: draft};
     this.runWrite(() => this.storage.writeValues({drafts: this.drafts})).catch(
       () => undefined,

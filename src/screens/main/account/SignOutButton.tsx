@@ -40,7 +40,7 @@ export function SignOutButton() {
       await attemptSync(session.syncEngine);
     }
     const description = describeUnsyncedData(
-      session.store.getState(),
+      session.store,
       assessmentDraft.readDraft() !== undefined,
     );
     if (description) {

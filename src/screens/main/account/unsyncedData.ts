@@ -1,11 +1,14 @@
-import type {MemberState} from '../../../services/storage/memberState';
+import {findMemberText} from '../../../domain/memberText';
+import type {MemberStore} from '../../../services/storage/MemberStore';
 import {formatCount} from '../../../utils/formatters';
 
 /** Returns a warning that lists what signing out erases, or null if nothing is lost. */
 export function describeUnsyncedData(
-  {pendingMutations, rejectedMutations, pendingReceipt}: MemberState,
+  store: MemberStore,
   hasAssessmentDraft: boolean,
 ): string | null {
+  const {pendingMutations, rejectedMutations, pendingReceipt} =
+    store.getState();
   const changeCount = pendingMutations.length + rejectedMutations.length;
   const sentences: string[] = [];
   if (changeCount > 0) {
@@ -18,6 +21,11 @@ export function describeUnsyncedData(
   }
   if (rejectedMutations.length > 0) {
     sentences.push('To read what couldn’t be saved, stay and choose Review.');
+  }
+  if (store.listDrafts().some(findMemberText)) {
+    sentences.push(
+      'Something you started writing and haven’t saved will be erased.',
+    );
   }
   if (hasAssessmentDraft) {
     sentences.push(

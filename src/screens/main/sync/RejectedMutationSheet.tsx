@@ -5,6 +5,7 @@ import {Text} from '../../../components/Text';
 import {showErrorToast} from '../../../components/showErrorToast';
 import {useMemberSession} from '../../../context/MemberSessionContext';
 import {useTheme} from '../../../context/ThemeContext';
+import {findMemberText} from '../../../domain/memberText';
 import type {RejectedMutation} from '../../../services/storage/memberState';
 import type {Mutation, RejectionCode} from '../../../types/api';
 
@@ -33,16 +34,6 @@ const REASONS: Record<RejectionCode, string> = {
   win_limit_exceeded: 'Your wins page is full. Delete one to make room.',
 };
 
-function getMemberText(mutation: Mutation): string | null | undefined {
-  if ('note' in mutation) {
-    return mutation.note;
-  }
-  if ('goal' in mutation) {
-    return mutation.goal;
-  }
-  return 'text' in mutation ? mutation.text : null;
-}
-
 interface RejectedMutationSheetProps {
   rejected: RejectedMutation;
   isOpen: boolean;
@@ -56,7 +47,7 @@ export function RejectedMutationSheet({
 }: RejectedMutationSheetProps) {
   const {tw} = useTheme();
   const {store} = useMemberSession();
-  const memberText = getMemberText(rejected.mutation);
+  const memberText = findMemberText(rejected.mutation);
 
   function dismissRejection() {
     store
