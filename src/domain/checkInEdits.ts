@@ -39,15 +39,22 @@ export function hasEditConflict(
   return !areValuesEqual(stored, edit.base) && !areValuesEqual(stored, edit);
 }
 
-function mergeNotes({base, note}: CheckInEdit, storedNote: string): string {
-  const editedNote = note.trim();
-  if (editedNote === base.note || editedNote === storedNote) {
+/**
+ * Returns `editedNote`, followed by the lines that `storedNote` has gained since
+ * `baseNote`. It must agree with the server's `merge_notes`.
+ */
+export function mergeNotes(
+  baseNote: string,
+  editedNote: string,
+  storedNote: string,
+): string {
+  if (editedNote === baseNote) {
     return storedNote;
   }
-  const baseLines = base.note.split('\n');
+  const knownLines = [...baseNote.split('\n'), ...editedNote.split('\n')];
   const addedLines = storedNote
     .split('\n')
-    .filter(line => !baseLines.includes(line));
+    .filter(line => !knownLines.includes(line));
   return [editedNote, ...addedLines].join('\n').trim();
 }
 
@@ -59,6 +66,6 @@ export function mergeEdit(
   return {
     base: stored,
     mood: edit.mood === edit.base.mood ? stored.mood : edit.mood,
-    note: mergeNotes(edit, stored.note),
+    note: mergeNotes(edit.base.note, edit.note.trim(), stored.note),
   };
 }

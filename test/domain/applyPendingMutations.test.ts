@@ -61,6 +61,21 @@ describe('check-ins', () => {
 
     expect(checkIns.get('2027-01-13')).toMatchObject({mood: null, note: null});
   });
+
+  test('an update keeps a line that was added after its baseNote', () => {
+    const {checkIns} = applyInputs(
+      {checkIns: [createCheckIn('2027-01-13', {note: 'Phone\nTablet'})]},
+      {
+        type: 'checkIn.update',
+        localDate: '2027-01-13',
+        mood: null,
+        note: 'Edited',
+        baseNote: 'Phone',
+      },
+    );
+
+    expect(checkIns.get('2027-01-13')).toMatchObject({note: 'Edited\nTablet'});
+  });
 });
 
 describe('lessons', () => {

@@ -23,6 +23,7 @@ describe('mergeEdit', () => {
     ['Edited', 'Remote', 'Edited\nRemote'],
     ['Edited', 'Original\nAppended', 'Edited\nAppended'],
     ['Edited', 'Originally fine', 'Edited\nOriginally fine'],
+    ['Edited\nShared', 'Original\nShared', 'Edited\nShared'],
     ['Edited', '', 'Edited'],
     ['', 'Original\nAppended', 'Appended'],
   ])(

@@ -120,6 +120,36 @@ describe('when another device adds a note during a correction', () => {
   });
 });
 
+describe('when another device added a note that has not arrived', () => {
+  async function pushNoteWithoutLiveUpdate(environment) {
+    jest
+      .spyOn(environment.services.liveUpdates, 'emitChanges')
+      .mockImplementation();
+    await pushFromOtherDevice(environment, {
+      type: 'checkIn.create',
+      note: 'Tablet',
+    });
+    return environment;
+  }
+
+  test('a correction keeps that note', async () => {
+    const {server} = await pushNoteWithoutLiveUpdate(await editNote('Edited'));
+
+    await pressButton('Save changes');
+
+    expect(getServerCheckIns(server)).toMatchObject([{note: 'Edited\nTablet'}]);
+  });
+
+  test('erasing keeps that note', async () => {
+    const {server} = await pushNoteWithoutLiveUpdate(await openCheckIn());
+    await pressButton('Erase mood and note');
+
+    await pressButton('Erase');
+
+    expect(getServerCheckIns(server)).toMatchObject([{note: 'Tablet'}]);
+  });
+});
+
 describe('erasing', () => {
   async function openEraseDialog() {
     const environment = await openCheckIn();

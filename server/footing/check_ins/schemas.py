@@ -2,7 +2,7 @@ from marshmallow import fields, validate
 
 from footing.api.fields import LocalDateField, TextField
 from footing.api.schemas import ApiSchema
-from footing.check_ins.models import MAX_NOTE_LENGTH
+from footing.check_ins.models import MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH
 from footing.sync.mutation import BaseMutationSchema, create_type_field
 
 MOOD_RANGE = validate.Range(1, 5)
@@ -31,6 +31,14 @@ class CheckInUpdateMutationSchema(BaseMutationSchema):
         required=True,
         allow_none=True,
         metadata={
-            "description": f"At most {MAX_NOTE_LENGTH} code points, or the stored note's length."
+            "description": f"At most {MAX_NOTE_LENGTH} code points, or the length of baseNote."
+        },
+    )
+    base_note = TextField(
+        validate=validate.Length(max=MAX_MERGED_NOTE_LENGTH),
+        metadata={
+            "description": "The note that was edited, or an empty string if there was none."
+            " Stored lines that are in neither baseNote nor note are kept."
+            " Defaults to the stored note."
         },
     )

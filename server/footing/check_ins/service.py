@@ -4,6 +4,7 @@ from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
 
 from footing.check_ins.models import MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH, CheckIn
+from footing.check_ins.notes import merge_notes
 from footing.database import db
 from footing.dates import ONE_DAY, get_day_start
 from footing.errors import ApiError, ErrorCode
@@ -50,20 +51,34 @@ def create_check_in(context: MutationContext, mood: int | None, note: str | None
 
 
 def update_check_in(
-    context: MutationContext, local_date: date, mood: int | None, note: str | None
+    context: MutationContext,
+    local_date: date,
+    mood: int | None,
+    note: str | None,
+    base_note: str | None = None,
 ) -> None:
+    """Replace the mood and note, keeping the lines that another device added to `base_note`."""
     require_course_access(context.user, context.occurred_at)
     check_in = db.session.get(CheckIn, (context.user.id, local_date), populate_existing=True)
     if check_in is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No check-in has the localDate {local_date}.")
-    max_length = max(MAX_NOTE_LENGTH, len(check_in.note or ""))
-    if note and len(note) > max_length:
-        raise ApiError(ErrorCode.VALIDATION_FAILED, f"note exceeds {max_length} code points.")
+    stored_note = check_in.note or ""
+    edited_note = note or ""
+    if base_note is None:
+        base_note = stored_note
+    _require_note_length(edited_note, max(MAX_NOTE_LENGTH, len(base_note)))
+    merged_note = merge_notes(base_note, edited_note, stored_note)
+    _require_note_length(merged_note, MAX_MERGED_NOTE_LENGTH)
 
     check_in.sync_version = increment_sync_version(context.user)
     check_in.mood = mood
-    check_in.note = note or None
+    check_in.note = merged_note or None
     db.session.flush()
+
+
+def _require_note_length(note: str, max_length: int) -> None:
+    if len(note) > max_length:
+        raise ApiError(ErrorCode.VALIDATION_FAILED, f"note exceeds {max_length} code points.")
 
 
 def _require_not_backdated(context: MutationContext) -> None:

@@ -1,4 +1,5 @@
 import type {CheckIn, MutationOfType} from '../../types/api';
+import {mergeNotes} from '../checkInEdits';
 import {getLocalDate} from '../dates';
 import type {Snapshot} from '../snapshot';
 
@@ -26,8 +27,13 @@ export function createCheckIn(
 
 export function updateCheckIn(
   snapshot: Snapshot,
-  {localDate, mood, note}: MutationOfType<'checkIn.update'>,
+  {localDate, mood, note, baseNote}: MutationOfType<'checkIn.update'>,
 ): Snapshot {
   const checkIn = snapshot.checkIns.get(localDate);
-  return checkIn ? upsertCheckIn(snapshot, {...checkIn, mood, note}) : snapshot;
+  if (!checkIn) {
+    return snapshot;
+  }
+  const storedNote = checkIn.note ?? '';
+  const mergedNote = mergeNotes(baseNote ?? storedNote, note ?? '', storedNote);
+  return upsertCheckIn(snapshot, {...checkIn, mood, note: mergedNote || null});
 }

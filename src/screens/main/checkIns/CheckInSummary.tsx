@@ -59,6 +59,7 @@ export function CheckInSummary({
       localDate: checkIn.localDate,
       mood: null,
       note: null,
+      baseNote: checkIn.note ?? '',
     });
     showToast('Erased. The day still counts.');
     onErased();

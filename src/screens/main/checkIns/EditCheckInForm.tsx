@@ -47,12 +47,13 @@ export function EditCheckInForm({
     {
       schema: createEditSchema(noteMaxLength),
       initialValues: {...stored, base: stored},
-      async onSubmit({mood, note}) {
+      async onSubmit({mood, note, base}) {
         await enqueueMutation({
           type: 'checkIn.update',
           localDate,
           mood,
           note: note || null,
+          baseNote: base.note,
         });
         showToast('Check-in updated.');
         onSaved();
