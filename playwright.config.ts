@@ -56,6 +56,13 @@ export default defineConfig({
       testDir: 'test/screenshots',
       use: {deviceScaleFactor: 2, contextOptions: {reducedMotion: 'reduce'}},
     },
+    {
+      name: 'benchmark',
+      testDir: 'test/benchmark',
+      repeatEach: 5,
+      workers: 1,
+      timeout: 300_000,
+    },
   ],
   webServer: [
     {name: 'api', timeout: 180_000, ...createTestServerOptions(API_PORT)},
