@@ -44,6 +44,14 @@ def test_simultaneous_repeats_are_applied_once(client):
     assert [response["checkIns"][0]["note"] for response in responses] == ["Once"] * 8
 
 
+def test_simultaneous_writes_get_distinct_cursors(client):
+    mutations = [client.build_mutation("win.create", **build_win()) for _ in range(8)]
+
+    responses = run_concurrently(client.push_mutations, mutations)
+
+    assert len({response["cursor"] for response in responses}) == 8
+
+
 def test_repeat_of_rejected_mutation_is_rejected_again(client):
     mutation = client.build_mutation("lesson.finish", lessonId="unknown")
     client.push_mutations(mutation)
