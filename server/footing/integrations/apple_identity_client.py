@@ -49,9 +49,11 @@ class AppleIdentityClient:
         )
 
     def revoke_token(self, refresh_token: str) -> None:
-        self._post_form(
-            "/auth/revoke", {"token": refresh_token, "token_type_hint": "refresh_token"}
-        )
+        form = {"token": refresh_token, "token_type_hint": "refresh_token"}
+        try:
+            self._post_form("/auth/revoke", form)
+        except InvalidAppleCredentialsError as error:
+            raise AppleUnavailableError(str(error)) from error
 
     def _verify_token(self, token: str) -> dict[str, Any]:
         try:

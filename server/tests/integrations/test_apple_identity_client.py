@@ -161,3 +161,11 @@ def test_revocation_sends_refresh_token(identity_client, httpserver):
 
     form = get_form(httpserver, "/auth/revoke")
     assert (form["token"], form["token_type_hint"]) == ("refresh-1", "refresh_token")
+
+
+@pytest.mark.parametrize("error_code", ["invalid_grant", "invalid_client"])
+def test_refused_revocation_raises_apple_unavailable(identity_client, httpserver, error_code):
+    httpserver.expect_oneshot_request("/auth/revoke").respond_with_json({"error": error_code}, 400)
+
+    with pytest.raises(AppleUnavailableError):
+        identity_client.revoke_token("refresh-1")
