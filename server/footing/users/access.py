@@ -41,6 +41,9 @@ def require_course_access(user: User, instant: datetime) -> None:
 
 
 def require_wins_access(user: User, instant: datetime) -> None:
-    """Raise ApiError unless wins are available: after the first assessment, or after expiry."""
-    if not is_expired(user, instant):
+    """Raise ApiError unless wins are available: after the first assessment, or after the trial.
+
+    `is_expired` would reject a win that was queued while expired and sent after a purchase.
+    """
+    if instant < user.trial_ends_at:
         require_assessment(user)

@@ -4,6 +4,8 @@ import pytest
 
 from footing.users.access import get_entitlement
 from footing.users.models import User
+from tests.account_requests import send_receipt
+from tests.api_client import get_outcomes
 from tests.factories import FIRST_LESSON_ID, TRIAL_END_TIME, build_habit, build_win
 
 COURSE_MUTATIONS = [
@@ -59,6 +61,15 @@ def test_expired_user_without_assessment_can_add_win(unassessed_client, clock):
     clock.set_time(TRIAL_END_TIME)
 
     assert unassessed_client.send_mutation("win.create", **build_win()) == "applied"
+
+
+def test_win_queued_without_assessment_is_accepted_after_subscribing(unassessed_client, clock):
+    clock.set_time(TRIAL_END_TIME)
+    mutation = unassessed_client.build_mutation("win.create", **build_win())
+    clock.set_time("2027-03-20T09:00:00Z")
+    send_receipt(unassessed_client, starts_at="2027-03-20T09:00:00Z")
+
+    assert get_outcomes(unassessed_client.push_mutations(mutation)) == ["applied"]
 
 
 def test_mutation_from_last_trial_day_is_accepted_after_expiry(client, clock):
