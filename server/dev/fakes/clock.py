@@ -2,7 +2,8 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from flask import has_request_context, request
-from werkzeug.exceptions import BadRequest
+
+from footing.errors import ApiError, ErrorCode
 
 TIME_HEADER = "X-Dev-Now"
 
@@ -17,9 +18,8 @@ class HeaderClock:
         try:
             return datetime.fromisoformat(header_value).astimezone(UTC)
         except ValueError as error:
-            raise BadRequest(
-                f"{TIME_HEADER} must be an ISO 8601 instant, got {header_value!r}."
-            ) from error
+            message = f"{TIME_HEADER} must be an ISO 8601 instant, got {header_value!r}."
+            raise ApiError(ErrorCode.VALIDATION_FAILED, message) from error
 
 
 @dataclass

@@ -57,6 +57,12 @@ def test_dev_now_header_sets_request_time(server_url):
     assert response.json()["user"]["createdAt"] == "2030-01-01T12:00:00+00:00"
 
 
+def test_invalid_dev_now_header_is_named(server_url):
+    response = post_signup(server_url, {"X-Dev-Now": "tomorrow"})
+
+    assert response.json()["message"] == "X-Dev-Now must be an ISO 8601 instant, got 'tomorrow'."
+
+
 @pytest.mark.parametrize(
     ("origin", "is_allowed"), [("http://localhost:5173", True), ("http://localhost.example", False)]
 )
