@@ -30,6 +30,14 @@ PROFILES = {
     "lapsed": DemoProfile(
         age_in_days=24, assessment_totals=(38,), check_in_count=11, streak_length=4, win_count=14
     ),
+    "oneMonth": DemoProfile(
+        age_in_days=31,
+        assessment_totals=(35,),
+        check_in_count=28,
+        streak_length=9,
+        win_count=16,
+        is_subscribed=True,
+    ),
     "threeYears": DemoProfile(
         age_in_days=1096,
         assessment_totals=(24, 31, 38, 44, 41, 49, 55, 58, 63, 61, 69, 72),

@@ -38,8 +38,12 @@ def create_session(user: User, installation_id: str | None, now: datetime) -> Is
         last_used_at=now,
     )
     db.session.add(session)
-    token = create_access_token(str(user.id), additional_claims={"jti": str(session.id)})
-    return IssuedSession(token, user)
+    return IssuedSession(create_token(user.id, session.id), user)
+
+
+def create_token(user_id: UUID, session_id: UUID) -> str:
+    token: str = create_access_token(str(user_id), additional_claims={"jti": str(session_id)})
+    return token
 
 
 def revoke_session(session_id: UUID) -> None:
