@@ -1,8 +1,9 @@
 import pytest
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from footing.database import db, run_after_commit
 from footing.users.models import User
+from tests.api_client import get_error
 from tests.factories import sign_up
 
 
@@ -32,6 +33,20 @@ def test_only_successful_response_commits(client, database, status_code, expecte
     client.post(f"/write/{status_code}")
 
     assert read_timezone(database) == expected_timezone
+
+
+def test_connection_lost_before_commit_is_service_unavailable(app, database):
+    @app.post("/disconnect")
+    def terminate_connection():
+        process_id = db.session.scalar(select(func.pg_backend_pid()))
+        database.execute("SELECT pg_terminate_backend(%s, 5000)", [process_id])
+        return {}
+
+    app.config["PROPAGATE_EXCEPTIONS"] = False
+
+    response = app.test_client().post("/disconnect")
+
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_callback_sees_committed_write(client, database, callbacks):

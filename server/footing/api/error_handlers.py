@@ -5,7 +5,12 @@ import logging
 from flask import Flask, Response, jsonify
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException, MethodNotAllowed, UnprocessableEntity
+from werkzeug.exceptions import (
+    HTTPException,
+    InternalServerError,
+    MethodNotAllowed,
+    UnprocessableEntity,
+)
 
 from footing.api.schemas import ErrorSchema, flatten_field_errors
 from footing.config import MAX_REQUEST_BYTES
@@ -45,6 +50,11 @@ def _handle_validation_error(error: UnprocessableEntity) -> Response:
 
 
 def _handle_http_error(error: HTTPException) -> Response:
+    # The commit runs after the view, where Flask wraps any exception in InternalServerError.
+    cause = error.original_exception if isinstance(error, InternalServerError) else None
+    if isinstance(cause, OperationalError):
+        return _handle_database_error(cause)
+
     code, message = ERRORS_BY_HTTP_STATUS.get(error.code, ERRORS_BY_HTTP_STATUS[500])
     response = create_error_response(ApiError(code, message))
     if isinstance(error, MethodNotAllowed):
