@@ -52,8 +52,8 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
         "type": f"{type(error).__module__}.{type(error).__qualname__}",
         "sqlstate": getattr(error, "sqlstate", None),
         "stack": [
-            f"{frame.filename}:{frame.lineno} in {frame.name}"
-            for frame in traceback.extract_tb(error.__traceback__)
+            f"{frame.f_code.co_filename}:{line_number} in {frame.f_code.co_name}"
+            for frame, line_number in traceback.walk_tb(error.__traceback__)
         ],
         "cause": _describe_exception(error.__cause__) if error.__cause__ else None,
     }
