@@ -44,7 +44,7 @@ export const goalSchema = v.pipe(
 export const emailSchema = v.pipe(
   createTextSchema(254),
   v.nonEmpty('Enter your e-mail address.'),
-  // valibot's email() refuses valid addresses with apostrophes or non-ASCII.
+  // valibot's email() refuses apostrophes and non-ASCII domains.
   v.regex(
     /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
     'Enter an address like you@example.com.',

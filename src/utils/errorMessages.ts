@@ -50,7 +50,9 @@ export function getErrorMessage(error: unknown): string {
 
 function getFieldMessage(fieldName: string, serverMessages: string[]): string {
   if (fieldName === 'email') {
-    return 'Enter an address like you@example.com.';
+    return serverMessages.some(message => message.includes('ASCII'))
+      ? 'Use no accents or special characters before the @.'
+      : 'Enter an address like you@example.com.';
   }
   return serverMessages.some(message => message.includes('common'))
     ? 'That password is easy to guess. Try a few unrelated words.'

@@ -1,6 +1,7 @@
 """Request fields that normalize and validate client input."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 from datetime import date
 from functools import cache
@@ -19,13 +20,17 @@ TRIMMED_CHARACTERS = (
 )
 
 
+def validate_storable_text(text: str) -> None:
+    if UNSTORABLE_CHARACTER_PATTERN.search(text):
+        raise ValidationError("Must not contain NUL or an unpaired surrogate.")
+
+
 class TextField(fields.String):
     """A trimmed string that PostgreSQL can store. Validators receive the trimmed value."""
 
     def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, *args, **kwargs)
-        if UNSTORABLE_CHARACTER_PATTERN.search(text):
-            raise ValidationError("Must not contain NUL or an unpaired surrogate.")
+        validate_storable_text(text)
         return text.strip(TRIMMED_CHARACTERS)
 
 
@@ -33,9 +38,13 @@ class EmailField(fields.Email, TextField):
     """A trimmed, lowercase e-mail address."""
 
     def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> str:
-        email = super()._deserialize(value, *args, **kwargs).lower()
+        text = super()._deserialize(value, *args, **kwargs)
+        email = _remove_format_characters(text).strip().lower()
         if len(email) > MAX_EMAIL_LENGTH:
             raise ValidationError(f"Longer than maximum length {MAX_EMAIL_LENGTH}.")
+        # Flask-Mail cannot send to such an address, so its account could never be recovered.
+        if not email.rpartition("@")[0].isascii():
+            raise ValidationError("Must have only ASCII characters before the @.")
         return email
 
 
@@ -71,6 +80,11 @@ class DiscriminatedUnionField(fields.Raw):
 
     def deserialize(self, value: object, *_args: Any, **_kwargs: Any) -> Any:  # noqa: ANN401
         return value
+
+
+def _remove_format_characters(text: str) -> str:
+    """Remove the invisible direction marks and zero-width characters that copied text can have."""
+    return "".join(character for character in text if unicodedata.category(character) != "Cf")
 
 
 @cache

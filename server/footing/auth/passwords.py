@@ -12,7 +12,7 @@ from gevent.threadpool import ThreadPool
 from marshmallow import ValidationError, fields, validate
 from zxcvbn.frequency_lists import FREQUENCY_LISTS
 
-from footing.api.fields import UNSTORABLE_CHARACTER_PATTERN
+from footing.api.fields import validate_storable_text
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
@@ -62,9 +62,7 @@ def _get_thread_pool() -> ThreadPool:
     return ThreadPool(HASHING_THREAD_COUNT)
 
 
-def _validate_password_content(password: str) -> None:
-    if UNSTORABLE_CHARACTER_PATTERN.search(password):
-        raise ValidationError("Must not contain NUL or an unpaired surrogate.")
+def _reject_common_password(password: str) -> None:
     if password.lower() in COMMON_PASSWORDS:
         raise ValidationError("Must not be a common password.")
 
@@ -77,6 +75,7 @@ class NewPasswordField(fields.String):
             required=True,
             validate=[
                 validate.Length(MIN_PASSWORD_LENGTH, MAX_PASSWORD_LENGTH),
-                _validate_password_content,
+                validate_storable_text,
+                _reject_common_password,
             ],
         )

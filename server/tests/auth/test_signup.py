@@ -30,6 +30,13 @@ def test_email_is_trimmed_and_lowercased(app):
     assert sign_up(app, email=" Sam@Example.COM\u00a0").email == "sam@example.com"
 
 
+@pytest.mark.parametrize(
+    "email", ["sam@example.com\u200e", "\u202asam@example.com\u202c", "sam@\u200bexample.com"]
+)
+def test_invisible_characters_in_pasted_email_are_removed(app, email):
+    assert sign_up(app, email=email).email == "sam@example.com"
+
+
 def test_password_is_stored_as_argon2id_hash(app, database):
     sign_up(app)
 
@@ -58,6 +65,7 @@ def test_backward_compatible_timezone_name_is_valid(app, timezone):
     ("field_name", "value"),
     [
         ("email", "sam"),
+        ("email", "josé@example.com"),
         ("email", "sam\0@example.com"),
         ("email", "s" * 250 + "@example.com"),
         ("password", "7 chars"),
