@@ -36,8 +36,9 @@ def send_receipt(client, platform="ios", **receipt_fields):
     return client.post("/entitlement/verify", json=body)
 
 
-def send_login(app, email, password):
-    return app.test_client().post("/auth/login", json={"email": email, "password": password})
+def send_login(app, email, password, **fields):
+    body = {"email": email, "password": password, **fields}
+    return app.test_client().post("/auth/login", json=body)
 
 
 def send_apple_credentials(app, subject="subject-1", email=None, **fields):

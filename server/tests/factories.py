@@ -1,12 +1,11 @@
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from footing.app import create_app
 from footing.config import load_config
 from footing.database import db
-from footing.path.service import reschedule_locked_entries
-from footing.users.service import lock_user
+from tests.account_requests import send_login, send_receipt
 from tests.api_client import ApiClient, get_success_body
 
 # A Wednesday. The trial of a user created at this instant ends on 17 March at 09:00 UTC.
@@ -49,9 +48,8 @@ def sign_up(app, **fields):
     return ApiClient(app, get_success_body(response))
 
 
-def log_in(app, email, **fields):
-    body = {"email": email, "password": PASSWORD, **fields}
-    return ApiClient(app, get_success_body(app.test_client().post("/auth/login", json=body)))
+def log_in(app, email, password=PASSWORD, **fields):
+    return ApiClient(app, get_success_body(send_login(app, email, password, **fields)))
 
 
 def build_habit(**fields):
@@ -72,9 +70,7 @@ def build_win(**fields):
 
 
 def add_paid_period(client, starts_at, ends_at):
-    """Give the client's user paid access between two ISO 8601 instants, without a store."""
-    with client.app.app_context():
-        user = lock_user(UUID(client.user_id))
-        reschedule_locked_entries(user, datetime.fromisoformat(starts_at))
-        user.entitlement_ends_at = datetime.fromisoformat(ends_at)
-        db.session.commit()
+    """Give the client's user paid access between two ISO 8601 instants."""
+    get_success_body(
+        send_receipt(client, starts_at=starts_at, expires_at=ends_at, id=client.user_id)
+    )

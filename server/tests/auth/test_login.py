@@ -1,10 +1,7 @@
 from footing.auth import service
+from tests.account_requests import send_login
 from tests.api_client import get_error
 from tests.factories import PASSWORD, log_in, sign_up
-
-
-def post_login(app, email, password):
-    return app.test_client().post("/auth/login", json={"email": email, "password": password})
 
 
 def test_login_ignores_case_and_spaces_in_email(app):
@@ -16,14 +13,14 @@ def test_login_ignores_case_and_spaces_in_email(app):
 def test_password_is_not_trimmed(app):
     client = sign_up(app, password=" spaces matter here ")
 
-    response = post_login(app, client.email, "spaces matter here")
+    response = send_login(app, client.email, "spaces matter here")
 
     assert get_error(response) == (401, "invalid_credentials")
 
 
 def test_unknown_email_and_wrong_password_get_same_response(app, client):
-    unknown_email_response = post_login(app, "unknown@example.com", PASSWORD)
-    wrong_password_response = post_login(app, client.email, "wrong password")
+    unknown_email_response = send_login(app, "unknown@example.com", PASSWORD)
+    wrong_password_response = send_login(app, client.email, "wrong password")
 
     assert get_error(wrong_password_response) == (401, "invalid_credentials")
     assert unknown_email_response.json == wrong_password_response.json
@@ -36,4 +33,4 @@ def test_password_changed_during_verification_is_refused(app, client, database, 
 
     monkeypatch.setattr(service, "verify_password", verify_during_password_change)
 
-    assert get_error(post_login(app, client.email, PASSWORD)) == (401, "invalid_credentials")
+    assert get_error(send_login(app, client.email, PASSWORD)) == (401, "invalid_credentials")

@@ -72,7 +72,7 @@ def test_timezone_change_moves_only_locked_entries(client, clock):
     ]
 
 
-def test_flying_west_keeps_newly_unlocked_lesson(client, clock):
+def test_westward_timezone_change_keeps_newly_unlocked_lesson(client, clock):
     clock.set_time("2027-03-10T01:00:00Z")
 
     client.send_mutation("checkIn.create", timezone="America/Los_Angeles")
@@ -80,8 +80,9 @@ def test_flying_west_keeps_newly_unlocked_lesson(client, clock):
     assert len(list_unlocked_entries(client)) == 7
 
 
-def test_paid_period_after_expiry_resumes_unlocking_from_its_local_date(app):
+def test_paid_period_after_expiry_resumes_unlocking_from_its_local_date(app, clock):
     client = sign_up(app, timezone="Asia/Tokyo")
+    clock.set_time("2027-05-03T08:00:00+09:00")
 
     add_paid_period(client, "2027-05-01T08:00:00+09:00", "2027-06-01T08:00:00+09:00")
 
@@ -101,7 +102,7 @@ def test_paid_period_during_trial_moves_no_entry(client):
     assert list_weekly_entries(client) == expected_entries
 
 
-def test_unbroken_renewal_reported_late_moves_no_entry(client, clock):
+def test_uninterrupted_renewal_reported_late_moves_no_entry(client, clock):
     add_paid_period(client, "2027-03-12T09:00:00Z", "2027-04-12T09:00:00Z")
     expected_entries = list_weekly_entries(client)
     clock.set_time("2027-04-30T09:00:00Z")
