@@ -46,7 +46,7 @@ API_BLUEPRINTS = (
 
 
 def create_app(config: Mapping[str, Any], integrations: Integrations) -> Flask:
-    """Build the application from the result of `load_config` and the outside systems."""
+    """Build the application from the result of `load_config` and the integrations."""
     app = Flask("footing", static_folder=None)
     app.config.from_mapping(config)
     app.json = JsonProvider(app)

@@ -23,7 +23,7 @@ def change_password(
 def replace_password(user: User, password: str, current_session_id: UUID | None) -> None:
     """Store `password`, and revoke every code and every session except `current_session_id`."""
     user.password_hash = hash_password(password)
-    # The socket event makes the other devices sync, and so learn that they are signed out.
+    # The socket event makes the other devices sync and receive a 401.
     increment_sync_version(user)
     revoke_sessions(user.id, except_session_id=current_session_id)
     revoke_codes(user.id)

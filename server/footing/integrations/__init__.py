@@ -1,4 +1,4 @@
-"""The outside systems that the server uses, each behind a Protocol."""
+"""The external systems that the server uses, each behind a Protocol."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

@@ -1,4 +1,4 @@
-"""Learns of renewals and refunds from the stores, without a request from the app."""
+"""Polls the stores for renewals and refunds, without a request from the app."""
 
 import logging
 from datetime import timedelta

@@ -20,7 +20,9 @@ def test_validation_error_lists_each_invalid_field(anonymous_client):
 
 
 @pytest.mark.parametrize(
-    "body", [b"", b"{", b"\xff\xff\xff", b"[" * 100_000], ids=["empty", "cut", "binary", "deep"]
+    "body",
+    [b"", b"{", b"\xff\xff\xff", b"[" * 100_000],
+    ids=["empty", "truncated", "binary", "nested"],
 )
 def test_unparsable_body_is_invalid_json(anonymous_client, body):
     response = anonymous_client.post("/auth/login", data=body, content_type="application/json")

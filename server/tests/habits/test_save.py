@@ -45,7 +45,7 @@ def test_habit_is_planned_for_this_week_or_next(client, week_start, expected_out
     assert save_habit(client, weekStart=week_start) == expected_outcome
 
 
-def test_week_is_judged_at_time_of_action(client, clock):
+def test_week_is_evaluated_at_time_of_action(client, clock):
     clock.advance_time(days=30)
 
     assert save_habit(client, occurredAt="2027-03-04T09:00:00Z") == "applied"
@@ -68,12 +68,19 @@ def test_invalid_habit_is_rejected(client, fields):
     assert save_habit(client, **fields) == "validation_failed"
 
 
-def test_habit_of_locked_lesson_is_rejected_and_keeps_stored_habit(client):
+def test_habit_of_locked_lesson_is_rejected(client):
+    lesson_id = list_weekly_entries(client)[0]["lessonId"]
+
+    assert save_habit(client, lessonId=lesson_id) == "lesson_locked"
+
+
+def test_rejected_save_keeps_stored_habit(client):
     save_habit(client)
     expected_habits = client.pull_changes()["weeklyHabits"]
     lesson_id = list_weekly_entries(client)[0]["lessonId"]
 
-    assert save_habit(client, lessonId=lesson_id, goal="Another goal") == "lesson_locked"
+    save_habit(client, lessonId=lesson_id, goal="Another goal")
+
     assert client.pull_changes()["weeklyHabits"] == expected_habits
 
 

@@ -18,7 +18,7 @@ SANDBOX_PATH = "/sandbox/inApps/v1/subscriptions/2000"
 NOT_FOUND_BODY = {"errorCode": 4040010}
 
 
-def to_milliseconds(iso_date):
+def get_timestamp_ms(iso_date):
     return int(datetime.fromisoformat(f"{iso_date}T00:00Z").timestamp() * 1000)
 
 
@@ -31,8 +31,8 @@ def create_item(status=1, renewal=None, **transaction_fields):
         "originalTransactionId": "1000",
         "bundleId": "app.footing",
         "productId": "footing.monthly",
-        "purchaseDate": to_milliseconds("2027-03-01"),
-        "expiresDate": to_milliseconds("2027-04-01"),
+        "purchaseDate": get_timestamp_ms("2027-03-01"),
+        "expiresDate": get_timestamp_ms("2027-04-01"),
         **transaction_fields,
     }
     return {
@@ -96,16 +96,16 @@ def test_request_carries_short_lived_es256_token(store_client, httpserver, ec_ke
     ("item", "expected_date"),
     [
         pytest.param(
-            create_item(2, expiresDate=to_milliseconds("2027-03-05")), "2027-03-05", id="expired"
+            create_item(2, expiresDate=get_timestamp_ms("2027-03-05")), "2027-03-05", id="expired"
         ),
         pytest.param(create_item(3), "2027-03-10", id="billing_retry"),
         pytest.param(
-            create_item(4, {"gracePeriodExpiresDate": to_milliseconds("2027-04-17")}),
+            create_item(4, {"gracePeriodExpiresDate": get_timestamp_ms("2027-04-17")}),
             "2027-04-17",
             id="grace_period",
         ),
         pytest.param(
-            create_item(5, revocationDate=to_milliseconds("2027-03-08")), "2027-03-08", id="refund"
+            create_item(5, revocationDate=get_timestamp_ms("2027-03-08")), "2027-03-08", id="refund"
         ),
     ],
 )
@@ -117,7 +117,7 @@ def test_expiry_follows_status(store_client, httpserver, item, expected_date):
 
 def test_subscription_with_latest_expiry_is_selected(store_client, httpserver):
     later_item = create_item(
-        originalTransactionId="1001", expiresDate=to_milliseconds("2028-03-01")
+        originalTransactionId="1001", expiresDate=get_timestamp_ms("2028-03-01")
     )
     serve_items(httpserver, create_item(), later_item)
 

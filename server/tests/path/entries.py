@@ -22,8 +22,9 @@ def list_unlocked_entries(client):
     end_times = [changes["user"]["trialEndsAt"], changes["user"]["entitlementEndsAt"]]
     access_ends_at = max(datetime.fromisoformat(end_time) for end_time in end_times if end_time)
     now = datetime.fromisoformat(changes["serverTime"])
-    return [
-        entry
-        for entry in changes["pathEntries"]
-        if now >= datetime.fromisoformat(entry["unlockAt"]) < access_ends_at
-    ]
+
+    def is_unlocked(entry):
+        unlock_at = datetime.fromisoformat(entry["unlockAt"])
+        return unlock_at <= now and unlock_at < access_ends_at
+
+    return [entry for entry in changes["pathEntries"] if is_unlocked(entry)]
