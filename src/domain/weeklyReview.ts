@@ -18,8 +18,8 @@ export interface WeeklyReview {
   canCompleteHabit: boolean;
   /** Defined when the member joined in this week, after its Monday. */
   midweekJoinDate: LocalDate | undefined;
-  /** The days of this week on which the member can still check in. */
-  remainingDayCount: number;
+  /** True while the member can still check in on a day of this week. */
+  isInProgress: boolean;
 }
 
 interface ReviewInputs extends Pick<
@@ -67,8 +67,6 @@ export function buildWeeklyReview(
     habit,
     canCompleteHabit: habit?.doneAt === null && weekStart >= lastWeekStart,
     midweekJoinDate: dates.indexOf(joinDate) > 0 ? joinDate : undefined,
-    remainingDayCount: dates.filter(
-      date => date >= today && !checkIns.has(date),
-    ).length,
+    isInProgress: dates.some(date => date >= today && !checkIns.has(date)),
   };
 }

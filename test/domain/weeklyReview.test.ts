@@ -12,12 +12,13 @@ import {
 function buildReview({
   weekStart = '2027-01-11',
   joinDate = '2026-12-01',
+  today = '2027-01-14',
   ...records
 }) {
   return buildWeeklyReview(weekStart, {
     ...createSnapshot(records),
     joinDate,
-    today: '2027-01-14',
+    today,
   });
 }
 
@@ -81,13 +82,14 @@ test.each([
 });
 
 test.each([
-  ['include today before its check-in', {}, 4],
+  ['true on Thursday', {}, true],
+  ['true on Sunday before its check-in', {today: '2027-01-17'}, true],
   [
-    'exclude today after its check-in',
-    {checkIns: [createCheckIn('2027-01-14')]},
-    3,
+    'false on Sunday after its check-in',
+    {today: '2027-01-17', checkIns: [createCheckIn('2027-01-17')]},
+    false,
   ],
-  ['are 0 in a past week', {weekStart: '2027-01-04'}, 0],
-])('the remaining days %s', (_description, options, expectedCount) => {
-  expect(buildReview(options).remainingDayCount).toBe(expectedCount);
+  ['false in a past week', {weekStart: '2027-01-04'}, false],
+])('isInProgress is %s', (_description, options, expectedValue) => {
+  expect(buildReview(options).isInProgress).toBe(expectedValue);
 });

@@ -145,7 +145,10 @@ describe('months', () => {
 
 describe('weekly review', () => {
   test.each([
-    ['Days checked in: 1 of 7', {checkIns: [createCheckIn('2027-01-11')]}],
+    [
+      'Days checked in: 1 of 7 so far',
+      {checkIns: [createCheckIn('2027-01-11')]},
+    ],
     [
       'Money mostly felt: Okay',
       {checkIns: [createCheckIn('2027-01-11', {mood: 3})]},
@@ -197,10 +200,22 @@ describe('weekly review', () => {
     expect(screen.getByText('You joined on Sunday.')).toBeOnTheScreen();
   });
 
-  test('explains a week in progress', async () => {
+  test('reassures about a past week without check-ins', async () => {
     await renderCalendar();
 
-    expect(screen.getByText('4 days to go.')).toBeOnTheScreen();
+    await pressButton('Previous week');
+
+    expect(
+      screen.getByText('A week away. Everyone has them.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('links to support when the usual mood is the lowest', async () => {
+    await renderCalendar({checkIns: [createCheckIn('2027-01-11', {mood: 1})]});
+
+    await pressButton('If money feels like too much');
+
+    expect(screen.getByText('A free debt adviser')).toBeOnTheScreen();
   });
 
   test('marks last week’s habit done', async () => {

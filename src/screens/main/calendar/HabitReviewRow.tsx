@@ -1,7 +1,4 @@
-import {View} from 'react-native';
-import {Chip} from '../../../components/Chip';
-import {Text} from '../../../components/Text';
-import {useTheme} from '../../../context/ThemeContext';
+import {Button} from '../../../components/Button';
 import type {WeeklyReview} from '../../../domain/weeklyReview';
 import {useCompleteHabit} from '../habits/useCompleteHabit';
 import {ReviewRow} from './ReviewRow';
@@ -17,7 +14,6 @@ function getStatusText({habit, canCompleteHabit}: WeeklyReview): string {
 }
 
 export function HabitReviewRow({review}: {review: WeeklyReview}) {
-  const {tw} = useTheme();
   const completeHabit = useCompleteHabit();
   const {habit, canCompleteHabit} = review;
   return (
@@ -25,24 +21,19 @@ export function HabitReviewRow({review}: {review: WeeklyReview}) {
       icon="target"
       label="Weekly habit"
       value={getStatusText(review)}
-      valueColor={habit?.doneAt ? 'success' : 'textSecondary'}>
-      {habit && (
-        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={tw`shrink grow basis-32`}>
-            {habit.goal}
-          </Text>
-          {canCompleteHabit && (
-            <Chip
-              title="Mark done"
-              icon="check"
-              onPress={() => completeHabit(habit)}
-            />
-          )}
-        </View>
-      )}
-    </ReviewRow>
+      valueColor={habit?.doneAt ? 'success' : 'textSecondary'}
+      caption={habit?.goal}
+      action={
+        habit &&
+        canCompleteHabit && (
+          <Button
+            title="Mark done"
+            variant="text"
+            size="small"
+            onPress={() => completeHabit(habit)}
+          />
+        )
+      }
+    />
   );
 }

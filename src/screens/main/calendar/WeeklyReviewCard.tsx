@@ -1,32 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {findMood} from '../../../components/moods';
+import {findMood, MOODS} from '../../../components/moods';
 import {ProgressRing} from '../../../components/ProgressRing';
 import {Text} from '../../../components/Text';
 import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTheme} from '../../../context/ThemeContext';
-import {useFormatters} from '../../../context/TimeContext';
 import {DAYS_PER_WEEK} from '../../../domain/dates';
 import type {WeeklyReview} from '../../../domain/weeklyReview';
-import {formatCount} from '../../../utils/formatters';
+import type {MemberNavigation} from '../../../navigation/types';
+import {CheckInReviewRow} from './CheckInReviewRow';
 import {HabitReviewRow} from './HabitReviewRow';
 import {ReviewRow} from './ReviewRow';
 import {WeekStepper, type WeekStepperProps} from './WeekStepper';
 
-function PartialWeekNote({review}: {review: WeeklyReview}) {
-  const {formatWeekday} = useFormatters();
-  const {midweekJoinDate, remainingDayCount} = review;
-  const sentences = [
-    midweekJoinDate && `You joined on ${formatWeekday(midweekJoinDate)}.`,
-    remainingDayCount > 0 && `${formatCount(remainingDayCount, 'day')} to go.`,
-  ].filter(Boolean);
-
-  return sentences.length > 0 ? (
-    <Text variant="caption" color="textSecondary">
-      {sentences.join(' ')}
-    </Text>
-  ) : null;
-}
+const [LOWEST_MOOD] = MOODS;
 
 interface WeeklyReviewCardProps extends WeekStepperProps {
   review: WeeklyReview;
@@ -37,6 +26,7 @@ export function WeeklyReviewCard({
   ...stepperProps
 }: WeeklyReviewCardProps) {
   const {tw} = useTheme();
+  const navigation = useNavigation<MemberNavigation>();
   const isLargeText = useIsLargeText();
   const {checkInCount, lessonCount} = review;
   const mood = findMood(review.usualMood);
@@ -58,12 +48,7 @@ export function WeeklyReviewCard({
           label={`Checked in on ${checkInCount} of ${DAYS_PER_WEEK} days`}
         />
       </View>
-      <ReviewRow
-        icon="calendar-check-outline"
-        label="Days checked in"
-        value={`${checkInCount} of ${DAYS_PER_WEEK}`}>
-        <PartialWeekNote review={review} />
-      </ReviewRow>
+      <CheckInReviewRow review={review} />
       <HabitReviewRow review={review} />
       <ReviewRow
         icon="book-open-page-variant-outline"
@@ -75,6 +60,16 @@ export function WeeklyReviewCard({
           icon={mood.icon}
           label="Money mostly felt"
           value={mood.label}
+        />
+      )}
+      {mood === LOWEST_MOOD && (
+        <Button
+          title="If money feels like too much"
+          icon="hand-heart-outline"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Support')}
+          style={tw`-mb-2`}
         />
       )}
     </Card>
