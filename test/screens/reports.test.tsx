@@ -55,7 +55,7 @@ test('the chart reads as sentences, weakest area first', async () => {
 test('names the strongest area', async () => {
   await openReport();
 
-  expect(screen.getByText('Mindset is a strength')).toBeOnTheScreen();
+  expect(screen.getByText('Your strongest area is Mindset.')).toBeOnTheScreen();
 });
 
 test('names no focus when all scores are equal', async () => {
@@ -66,8 +66,8 @@ test('names no focus when all scores are equal', async () => {
 
   await openReport({assessments: [createAssessment({areaScores})]});
 
-  expect(screen.getByText('Your six areas are level')).toBeOnTheScreen();
-  expect(screen.queryByText(/is your focus/)).toBeNull();
+  expect(screen.getByText(/^Your six areas are level/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/is your focus/)).toBeNull();
 });
 
 test('a retake compares each area with the previous report', async () => {

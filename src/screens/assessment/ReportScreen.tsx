@@ -9,7 +9,6 @@ import {getLocalDate} from '../../domain/dates';
 import {isLowerResult} from '../../domain/reports';
 import type {MemberScreenProps} from '../../navigation/types';
 import {AreaChart} from './report/AreaChart';
-import {AreaInsights} from './report/AreaInsights';
 import {ComparisonCard} from './report/ComparisonCard';
 import {ReportNotFound} from './report/ReportNotFound';
 import {StageCard} from './report/StageCard';
@@ -50,7 +49,6 @@ export function ReportScreen({navigation, route}: MemberScreenProps<'Report'>) {
       <StageCard stage={report.stage} />
       {isComparisonFirst && <ComparisonCard report={report} />}
       <AreaChart report={report} />
-      <AreaInsights report={report} />
       {!isComparisonFirst && <ComparisonCard report={report} />}
       <RowGroup>
         <ListRow

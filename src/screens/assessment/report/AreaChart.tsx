@@ -1,9 +1,11 @@
+import {Divider} from '@rneui/themed';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/ThemeContext';
 import type {Report} from '../../../domain/reports';
 import {AreaBar} from './AreaBar';
+import {AreaInsights} from './AreaInsights';
 
 /** The bars start to grow after the screen's own transition. */
 const INITIAL_DELAY_MS = 300;
@@ -13,7 +15,7 @@ export function AreaChart({report}: {report: Report}) {
   const {tw} = useTheme();
   const {areas, focusArea, total, previous} = report;
   return (
-    <Card style={tw`gap-3`}>
+    <Card style={tw`gap-2`}>
       <View
         style={tw`flex-row flex-wrap items-baseline justify-between gap-x-2`}>
         <Text role="heading" variant="headline">
@@ -33,6 +35,8 @@ export function AreaChart({report}: {report: Report}) {
           delayMs={INITIAL_DELAY_MS + index * STAGGER_MS}
         />
       ))}
+      <Divider />
+      <AreaInsights report={report} />
     </Card>
   );
 }

@@ -1,52 +1,66 @@
+import {View} from 'react-native';
 import {FOCUS_AREAS} from '../../../components/focusAreas';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
+import {Icon, type IconName} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
 import {useMemberData} from '../../../context/MemberDataContext';
+import {useTheme} from '../../../context/ThemeContext';
 import type {Report} from '../../../domain/reports';
+import type {ColorName} from '../../../theme/tokens';
+
+interface InsightRowProps {
+  icon: IconName;
+  color: ColorName;
+  text: string;
+}
+
+function InsightRow({icon, color, text}: InsightRowProps) {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`flex-row gap-2`}>
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="caption" color="textSecondary" style={tw`flex-1`}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 /** Names the strongest and weakest areas, unless all scores are equal. */
 export function AreaInsights({report}: {report: Report}) {
+  const {tw} = useTheme();
   const {path, latestAssessment} = useMemberData();
   const {assessmentId, focusArea, strongestArea} = report;
 
   if (!focusArea || !strongestArea) {
     return (
-      <RowGroup>
-        <ListRow
-          accessible
-          hasIconTile
-          icon="equal"
-          title="Your six areas are level"
-          subtitle="Any of them is a good place to build."
-        />
-      </RowGroup>
+      <InsightRow
+        icon="equal"
+        color="primary"
+        text="Your six areas are level. Any of them is a good place to build."
+      />
     );
   }
 
+  const focusLabel = FOCUS_AREAS[focusArea].label;
   const affectsPath =
     assessmentId === latestAssessment?.id &&
     path.some(({area, status}) => area === focusArea && status === 'locked');
   return (
-    <RowGroup>
-      <ListRow
-        accessible
-        hasIconTile
-        icon={FOCUS_AREAS[strongestArea].icon}
-        title={`${FOCUS_AREAS[strongestArea].label} is a strength`}
-        subtitle="Your top score, and one to build on."
+    <View style={tw`gap-1`}>
+      <InsightRow
+        icon="star-outline"
+        color="primary"
+        text={`Your strongest area is ${FOCUS_AREAS[strongestArea].label}.`}
       />
-      <ListRow
-        accessible
-        hasIconTile
-        tone="accent"
-        icon={FOCUS_AREAS[focusArea].icon}
-        title={`${FOCUS_AREAS[focusArea].label} is your focus`}
-        subtitle={
+      <InsightRow
+        icon="map-marker-path"
+        color="accent"
+        text={
           affectsPath
-            ? 'Its lessons come sooner on your path.'
-            : 'Small steps go furthest here.'
+            ? `${focusLabel} lessons come sooner for you.`
+            : `Your focus area is ${focusLabel}.`
         }
       />
-    </RowGroup>
+    </View>
   );
 }
