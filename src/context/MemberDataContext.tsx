@@ -1,4 +1,9 @@
-import {createContext, useMemo, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
 import {getAccessTime} from '../domain/access';
 import {getRetakeAvailableAt, sortAssessments} from '../domain/assessments';
 import {applyPendingMutations} from '../domain/mutations/applyPendingMutations';
@@ -7,7 +12,7 @@ import type {Snapshot} from '../domain/snapshot';
 import {calculateStreaks, type Streaks} from '../domain/streaks';
 import type {Assessment, Content} from '../types/api';
 import {useStoredValue} from './MemberSessionContext';
-import {useTime} from './TimeContext';
+import {useNow, useTime} from './TimeContext';
 import {useRequiredContext} from './useRequiredContext';
 
 /** The synced records with pending mutations applied, and derived values. */
@@ -26,7 +31,8 @@ export function MemberDataProvider({
   children,
 }: PropsWithChildren<{snapshot: Snapshot; content: Content}>) {
   const pendingMutations = useStoredValue('pendingMutations');
-  const {now, today} = useTime();
+  const {today} = useTime();
+  const now = useNow();
 
   const records = useMemo(
     () => applyPendingMutations(snapshot, pendingMutations, content),
@@ -53,6 +59,23 @@ export function MemberDataProvider({
 
 export function useMemberData(): MemberData {
   return useRequiredContext(MemberDataContext, 'MemberDataProvider');
+}
+
+/**
+ * While `isDeferred`, `children` receive changed data in a later, interruptible
+ * render, so that a hidden screen does not delay the visible one.
+ */
+export function DeferredMemberDataProvider({
+  isDeferred,
+  children,
+}: PropsWithChildren<{isDeferred: boolean}>) {
+  const data = useMemberData();
+  const deferredData = useDeferredValue(data);
+  return (
+    <MemberDataContext value={isDeferred ? deferredData : data}>
+      {children}
+    </MemberDataContext>
+  );
 }
 
 interface Retake {

@@ -44,14 +44,14 @@ export function useSyncStatus(): SyncStatus {
 /** The returned function rejects with `StorageError` if the write fails. */
 export function useEnqueueMutation(): (input: MutationInput) => Promise<void> {
   const {syncEngine} = useMemberSession();
-  const {refreshTime} = useTime();
+  const {refreshDate} = useTime();
   return useCallback(
     input => {
       // Screens must use the same date and timezone as the mutation.
-      refreshTime();
+      refreshDate();
       return syncEngine.enqueueMutation(input);
     },
-    [refreshTime, syncEngine],
+    [refreshDate, syncEngine],
   );
 }
 

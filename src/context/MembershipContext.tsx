@@ -15,7 +15,7 @@ import type {User} from '../types/api';
 import {useMemberData} from './MemberDataContext';
 import {useMemberSession, useStoredValue} from './MemberSessionContext';
 import {useServices} from './ServicesContext';
-import {TICK_INTERVAL_MS, useTime} from './TimeContext';
+import {TICK_INTERVAL_MS, useNow, useTime} from './TimeContext';
 import {useRequiredContext} from './useRequiredContext';
 
 interface Membership {
@@ -59,7 +59,8 @@ function useStoreAnswer(user: User, isExpired: boolean): StoreAnswer {
 /** Refreshes and syncs when `accessEndsAt` falls between two clock ticks. */
 function useExpiryTimer(accessEndsAt: number): void {
   const {syncEngine} = useMemberSession();
-  const {now, refreshTime} = useTime();
+  const {refreshTime} = useTime();
+  const now = useNow();
 
   useEffect(() => {
     const delayMs = accessEndsAt - now;
@@ -75,7 +76,7 @@ function useExpiryTimer(accessEndsAt: number): void {
 }
 
 /** Combines the server's access dates with a renewal that only the store knows. */
-export function MembershipProvider({children}: PropsWithChildren) {
+function useCombinedMembership(): Membership {
   const {user, accessTime} = useMemberData();
   const rejectedReceipt = useStoredValue('rejectedReceipt');
   const serverStatus = getEntitlement(user, accessTime);
@@ -88,21 +89,26 @@ export function MembershipProvider({children}: PropsWithChildren) {
     ? entitlement
     : null;
 
-  const membership = useMemo((): Membership => {
-    const willRenew = paidPeriod?.willRenew ?? false;
-    if (isExpired && paidPeriod) {
-      const accessEndsAt = Date.parse(paidPeriod.expiresAt);
-      return {status: 'active', accessEndsAt, willRenew};
-    }
-    const isChecking = isExpired && !wasRequestedAfterExpiry;
-    return {
-      status: isChecking ? 'checking' : serverStatus,
-      accessEndsAt: getAccessEndsAt(user),
-      willRenew,
-    };
-  }, [isExpired, paidPeriod, serverStatus, user, wasRequestedAfterExpiry]);
+  const willRenew = paidPeriod?.willRenew ?? false;
+  if (isExpired && paidPeriod) {
+    const accessEndsAt = Date.parse(paidPeriod.expiresAt);
+    return {status: 'active', accessEndsAt, willRenew};
+  }
+  const isChecking = isExpired && !wasRequestedAfterExpiry;
+  return {
+    status: isChecking ? 'checking' : serverStatus,
+    accessEndsAt: getAccessEndsAt(user),
+    willRenew,
+  };
+}
 
-  useExpiryTimer(membership.accessEndsAt);
+export function MembershipProvider({children}: PropsWithChildren) {
+  const {status, accessEndsAt, willRenew} = useCombinedMembership();
+  const membership = useMemo(
+    () => ({status, accessEndsAt, willRenew}),
+    [status, accessEndsAt, willRenew],
+  );
+  useExpiryTimer(accessEndsAt);
 
   return <MembershipContext value={membership}>{children}</MembershipContext>;
 }

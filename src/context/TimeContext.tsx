@@ -20,17 +20,19 @@ import {useRequiredContext} from './useRequiredContext';
 export const TICK_INTERVAL_MS = 60_000;
 
 interface DeviceTime extends FormatterSettings {
-  /** Milliseconds since the Unix epoch, as of the last refresh. */
   now: number;
   today: LocalDate;
   timezone: string;
 }
 
-interface TimeContextValue extends DeviceTime {
+interface TimeContextValue extends Omit<DeviceTime, 'now'> {
   refreshTime(): void;
+  /** Like `refreshTime`, but only renders if `today` or `timezone` changed. */
+  refreshDate(): void;
 }
 
 const TimeContext = createContext<TimeContextValue | null>(null);
+const NowContext = createContext<number | null>(null);
 const FormattersContext = createContext<Formatters | null>(null);
 
 function readDeviceTime({clock, locale}: Services): DeviceTime {
@@ -53,6 +55,14 @@ export function TimeProvider({children}: PropsWithChildren) {
     () => setTime(readDeviceTime(services)),
     [services],
   );
+  const refreshDate = useCallback(() => {
+    const next = readDeviceTime(services);
+    setTime(previous =>
+      previous.today === next.today && previous.timezone === next.timezone
+        ? previous
+        : next,
+    );
+  }, [services]);
 
   useForegroundListener(refreshTime);
   useEffect(() => {
@@ -61,8 +71,18 @@ export function TimeProvider({children}: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [time, refreshTime]);
 
-  const value = useMemo(() => ({...time, refreshTime}), [time, refreshTime]);
-  const {region, uses24HourClock, today} = time;
+  const {now, today, timezone, region, uses24HourClock} = time;
+  const value = useMemo(
+    () => ({
+      today,
+      timezone,
+      region,
+      uses24HourClock,
+      refreshTime,
+      refreshDate,
+    }),
+    [today, timezone, region, uses24HourClock, refreshTime, refreshDate],
+  );
   const formatters = useMemo(
     () => createFormatters({region, uses24HourClock, today}),
     [region, uses24HourClock, today],
@@ -70,13 +90,20 @@ export function TimeProvider({children}: PropsWithChildren) {
 
   return (
     <TimeContext value={value}>
-      <FormattersContext value={formatters}>{children}</FormattersContext>
+      <FormattersContext value={formatters}>
+        <NowContext value={now}>{children}</NowContext>
+      </FormattersContext>
     </TimeContext>
   );
 }
 
 export function useTime(): TimeContextValue {
   return useRequiredContext(TimeContext, 'TimeProvider');
+}
+
+/** Returns milliseconds since the Unix epoch. The caller renders every minute. */
+export function useNow(): number {
+  return useRequiredContext(NowContext, 'TimeProvider');
 }
 
 export function useFormatters(): Formatters {

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {memo} from 'react';
 import {useMemberData} from '../context/MemberDataContext';
 import {useMembership} from '../context/MembershipContext';
 import {useReminderScheduling} from '../context/useReminderScheduling';
@@ -25,13 +26,14 @@ import type {MemberStackParams} from './types';
 
 const Stack = createNativeStackNavigator<MemberStackParams>();
 
-/** A screen that is open when its condition ends is removed from the stack. */
-export function MemberNavigator() {
-  const {latestAssessment} = useMemberData();
-  const hasAccess = useMembership().status !== 'expired';
-  const isOnboarding = hasAccess && !latestAssessment;
-  useReminderScheduling();
+interface MemberStackProps {
+  hasAccess: boolean;
+  hasAssessment: boolean;
+}
 
+/** A screen that is open when its condition ends is removed from the stack. */
+const MemberStack = memo(({hasAccess, hasAssessment}: MemberStackProps) => {
+  const isOnboarding = hasAccess && !hasAssessment;
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{headerShown: false}}>
@@ -83,5 +85,17 @@ export function MemberNavigator() {
         </Stack.Group>
       </Stack.Navigator>
     </NavigationRoot>
+  );
+});
+
+export function MemberNavigator() {
+  const {latestAssessment} = useMemberData();
+  const {status} = useMembership();
+  useReminderScheduling();
+  return (
+    <MemberStack
+      hasAccess={status !== 'expired'}
+      hasAssessment={latestAssessment !== undefined}
+    />
   );
 }

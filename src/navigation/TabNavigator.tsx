@@ -2,7 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren} from 'react';
+import {DeferredMemberDataProvider} from '../context/MemberDataContext';
 import {useMembership} from '../context/MembershipContext';
 import {useServices} from '../context/ServicesContext';
 import {LoadingScreen} from '../screens/launch/LoadingScreen';
@@ -18,6 +20,15 @@ import type {MemberScreenProps, TabParams} from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+function TabLayout({children}: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  return (
+    <DeferredMemberDataProvider isDeferred={!isFocused}>
+      {children}
+    </DeferredMemberDataProvider>
+  );
+}
+
 function MembershipGuard({children}: PropsWithChildren) {
   const {status} = useMembership();
   if (status === 'checking') {
@@ -26,8 +37,16 @@ function MembershipGuard({children}: PropsWithChildren) {
   return status === 'expired' ? <PaywallScreen /> : children;
 }
 
+function renderLayout({children}: PropsWithChildren) {
+  return <TabLayout>{children}</TabLayout>;
+}
+
 function renderGuardedLayout({children}: PropsWithChildren) {
-  return <MembershipGuard>{children}</MembershipGuard>;
+  return (
+    <TabLayout>
+      <MembershipGuard>{children}</MembershipGuard>
+    </TabLayout>
+  );
 }
 
 function renderTabBar(props: BottomTabBarProps) {
@@ -48,7 +67,10 @@ export function TabNavigator({navigation}: MemberScreenProps<'Tabs'>) {
   );
 
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderLayout}
+      screenOptions={{headerShown: false}}>
       <Tabs.Group screenLayout={renderGuardedLayout}>
         <Tabs.Screen name="Today" component={TodayScreen} />
         <Tabs.Screen name="Calendar" component={CalendarScreen} />

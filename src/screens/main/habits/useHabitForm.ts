@@ -2,7 +2,7 @@ import {useState} from 'react';
 import * as v from 'valibot';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useEnqueueMutation} from '../../../context/MemberSessionContext';
-import {useTime} from '../../../context/TimeContext';
+import {useNow, useTime} from '../../../context/TimeContext';
 import {useDraftForm} from '../../../context/useDraftForm';
 import {
   findScheduleError,
@@ -24,7 +24,8 @@ export function useHabitForm(
 ) {
   const {lessonId} = params;
   const {weeklyHabits} = useMemberData();
-  const {now, today, timezone} = useTime();
+  const {today, timezone} = useTime();
+  const now = useNow();
   const enqueueMutation = useEnqueueMutation();
   const editedHabit = params.weekStart
     ? weeklyHabits.get(params.weekStart)

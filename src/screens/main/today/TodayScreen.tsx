@@ -6,7 +6,7 @@ import {
   useStoredValue,
 } from '../../../context/MemberSessionContext';
 import {useMembership} from '../../../context/MembershipContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
+import {useFormatters, useNow, useTime} from '../../../context/TimeContext';
 import {
   getDayPeriod,
   getStreakPhase,
@@ -41,7 +41,8 @@ function useGreetingScale(): number {
 export function TodayScreen({navigation}: TabScreenProps<'Today'>) {
   const {checkIns, currentStreak} = useMemberData();
   const {hasAnsweredReminderOffer} = useStoredValue('preferences');
-  const {now, today, timezone} = useTime();
+  const {today, timezone} = useTime();
+  const now = useNow();
   const {formatFullDate} = useFormatters();
   const membership = useMembership();
   const retake = useRetake();
