@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -28,6 +29,8 @@ export interface ScreenBodyProps extends PropsWithChildren {
   /** Pinned above the keyboard. With large text it scrolls after the content. */
   footer?: ReactNode;
   onScroll?: ScrollViewProps['onScroll'];
+  /** Called after the first layout, and whenever `isOverflowing` changes. */
+  onOverflowChange?(isOverflowing: boolean): void;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
@@ -36,6 +39,7 @@ export function ScreenBody({
   surface,
   footer,
   onScroll,
+  onOverflowChange,
   scrollRef,
   children,
 }: ScreenBodyProps) {
@@ -47,12 +51,19 @@ export function ScreenBody({
   const [contentHeight, setContentHeight] = useState(0);
 
   const isFooterPinned = Boolean(footer) && !isLargeText;
+  const isMeasured = contentHeight > 0 && viewportSize.height > 0;
   const isOverflowing = contentHeight > viewportSize.height + 1;
   // The keyboard covers the safe area, so the footer's padding can go behind it.
   const footerOffset = bottomPadding - KEYBOARD_GAP;
   const actionClearance = isFooterPinned
     ? footerSize.height - footerOffset
     : BUTTON_CLEARANCE;
+
+  useEffect(() => {
+    if (isMeasured) {
+      onOverflowChange?.(isOverflowing);
+    }
+  }, [isMeasured, isOverflowing, onOverflowChange]);
 
   return (
     <>

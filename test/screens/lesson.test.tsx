@@ -68,6 +68,20 @@ describe('reading', () => {
     ).toHaveAccessibilityValue({now: 40});
   });
 
+  test('reading progress is full when the lesson fits the screen', async () => {
+    await renderLesson('You are not behind');
+    const paragraph = screen.getByText(FIRST_PARAGRAPH);
+
+    fireEvent(paragraph, 'layout', {
+      nativeEvent: {layout: {width: 390, height: 600}},
+    });
+    fireEvent(paragraph, 'contentSizeChange', 390, 600);
+
+    expect(
+      screen.getByRole('progressbar', {name: 'Reading progress'}),
+    ).toHaveAccessibilityValue({now: 100});
+  });
+
   test('an unlocked lesson opens offline without an earlier visit', async () => {
     await renderAfterOfflineUnlock();
 

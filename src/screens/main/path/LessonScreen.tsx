@@ -21,7 +21,7 @@ export function LessonScreen({navigation, route}: MemberScreenProps<'Lesson'>) {
   const {lessonId} = route.params;
   const {lesson, section} = useLesson(lessonId);
   const body = useStoredValue('cachedLessons').get(lessonId)?.body;
-  const {progress, onScroll} = useScrollProgress();
+  const {progress, onScroll, onOverflowChange} = useScrollProgress();
 
   if (!lesson || lesson.status === 'locked') {
     return (
@@ -39,10 +39,11 @@ export function LessonScreen({navigation, route}: MemberScreenProps<'Lesson'>) {
     <StackScreen
       onBack={navigation.goBack}
       onScroll={onScroll}
+      onOverflowChange={onOverflowChange}
       headerCenter={
         <ProgressBar
           label="Reading progress"
-          progress={progress}
+          progress={body ? progress : 0}
           durationMs={PROGRESS_ANIMATION_MS}
         />
       }

@@ -4,9 +4,10 @@ import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 /** Rounding to steps limits how often scrolling causes a render. */
 const STEP_COUNT = 50;
 
-/** Returns the scrolled fraction of the scroll view that is given `onScroll`. */
+/** Returns the scrolled fraction of a `ScreenBody`, or 1 when its content fits. */
 export function useScrollProgress() {
   const [progress, setProgress] = useState(0);
+  const [isOverflowing, setIsOverflowing] = useState(true);
 
   function onScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
     const {contentOffset, contentSize, layoutMeasurement} = nativeEvent;
@@ -15,5 +16,9 @@ export function useScrollProgress() {
     setProgress(Math.round(fraction * STEP_COUNT) / STEP_COUNT);
   }
 
-  return {progress, onScroll};
+  return {
+    progress: isOverflowing ? progress : 1,
+    onScroll,
+    onOverflowChange: setIsOverflowing,
+  };
 }
