@@ -4,6 +4,8 @@ import {useTheme} from '../context/ThemeContext';
 import {ListRow, type ListRowProps} from './ListRow';
 
 const THUMB_OFFSET = 20;
+const OFF_THUMB_SCALE = 0.7;
+const THUMB_TIMING = {duration: 160};
 
 function SwitchIndicator({
   isOn,
@@ -15,18 +17,22 @@ function SwitchIndicator({
   const {tw} = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      {translateX: withTiming(isOn ? THUMB_OFFSET : 0, {duration: 160})},
+      {translateX: withTiming(isOn ? THUMB_OFFSET : 0, THUMB_TIMING)},
+      {scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, THUMB_TIMING)},
     ],
   }));
   return (
     <View
       style={tw.style(
-        '-my-1 w-12.5 rounded-full p-0.75',
-        isOn ? 'bg-primary' : 'bg-outline',
+        '-my-1 w-12.5 rounded-full border p-0.5',
+        isOn ? 'border-primary bg-primary' : 'border-outline bg-background',
         isDisabled && 'opacity-40',
       )}>
       <Animated.View
-        style={[tw`size-6 rounded-full bg-onPrimary`, thumbStyle]}
+        style={[
+          tw.style('size-6 rounded-full', isOn ? 'bg-onPrimary' : 'bg-outline'),
+          thumbStyle,
+        ]}
       />
     </View>
   );
