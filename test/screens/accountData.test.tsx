@@ -78,7 +78,7 @@ describe('data export', () => {
   test('creates a new export after a failed one', async () => {
     const {server} = await prepareExport('failed');
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(server.getRequests('POST /account/exports')).toHaveLength(2);
   });

@@ -58,7 +58,7 @@ describe('offer', () => {
     const {services} = await renderPaywall('unreachable');
     services.billing.setOutcome('succeed');
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByRole('radio', {name: /£59.99 \/ year/})).toBeChecked();
   });

@@ -50,11 +50,11 @@ test('data export', async ({page, device}) => {
 
   await device.setOffline(true);
   await page.getByRole('button', {name: 'Prepare my copy'}).tap();
-  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen(page, 'account-export-failed');
 
   await device.setOffline(false);
-  await page.getByRole('button', {name: 'Try again'}).tap();
+  await page.getByRole('button', {name: 'Retry'}).tap();
   await expect(page.getByText(/^Your copy is ready/)).toBeVisible();
   await captureScreenVariants(page, 'account-export-ready');
 });

@@ -8,7 +8,7 @@ test('paywall while prices load', async ({page, device}) => {
   await captureScreen(page, 'paywall-loading');
 
   await device.updateSettings({billingOutcome: 'unreachable'});
-  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen(page, 'paywall-store-unreachable');
 });
 

@@ -48,7 +48,7 @@ export function DataExportScreen({
             />
           ) : (
             <Button
-              title={status === 'failed' ? 'Try again' : 'Prepare my copy'}
+              title={status === 'failed' ? 'Retry' : 'Prepare my copy'}
               isLoading={status === 'pending'}
               onPress={createExport}
             />

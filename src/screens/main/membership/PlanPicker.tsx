@@ -54,7 +54,7 @@ export function PlanPicker({selection, isDisabled}: PlanPickerProps) {
       <InlineMessage
         icon="cloud-off-outline"
         message="We can’t reach your app store, so we can’t show prices right now."
-        actionLabel="Try again"
+        actionLabel="Retry"
         onAction={selection.loadProducts}
       />
     );
