@@ -19,7 +19,7 @@ export function SubmitStep() {
         message="Thank you for taking an honest look."
       />
       <Card variant="inset" style={tw`px-4 py-0`}>
-        <ListRow icon="pencil-outline" title="Go back to edit an answer" />
+        <ListRow icon="pencil-outline" title="You can still go back to edit" />
         <Divider />
         <ListRow
           icon="calendar-refresh-outline"

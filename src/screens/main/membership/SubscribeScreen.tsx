@@ -46,7 +46,7 @@ export function SubscribeScreen({navigation}: MemberScreenProps<'Subscribe'>) {
         </View>
       )}
       <MembershipOffer
-        title="Keep your footing"
+        title="Continue at your own pace"
         message={
           status === 'trial'
             ? `Your trial is free until ${endDate}. If you subscribe now, billing starts today.`

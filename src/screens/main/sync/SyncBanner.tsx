@@ -17,7 +17,7 @@ function getFailureMessage(error: Error, pendingCount: number): string {
   }
   return pendingCount > 0
     ? 'Saved on this phone. Not synced yet.'
-    : 'Can’t sync right now. You can carry on.';
+    : 'Can’t sync right now. Nothing is lost.';
 }
 
 /** Reports rejected mutations, or else a failed sync, above the tab bar. */
