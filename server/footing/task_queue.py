@@ -52,7 +52,7 @@ def init_task_queue(app: Flask) -> None:
         },
         broker_connection_max_retries=None,
         # No route imports these modules, which contain only periodic work.
-        imports=["footing.accounts.tasks", "footing.membership.tasks"],
+        imports=["footing.accounts.tasks", "footing.auth.tasks", "footing.membership.tasks"],
         beat_schedule={
             name: {"task": name, "schedule": schedule}
             for name, schedule in SCHEDULES_BY_TASK_NAME.items()

@@ -2,12 +2,10 @@ import logging
 from datetime import timedelta
 
 from celery import shared_task
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from footing.accounts.deletion import purge_account
 from footing.apple_sign_in.revocation import revoke_refresh_token
-from footing.auth.models import UserSession
-from footing.auth.sessions import SESSION_IDLE_TIMEOUT
 from footing.database import db
 from footing.integrations import get_current_time
 from footing.integrations.apple_identity import AppleUnavailableError
@@ -34,9 +32,3 @@ def purge_deleted_accounts() -> None:
         except FileStorageError:
             logger.exception("Cannot delete the files of user %s.", user_id)
         db.session.commit()
-
-
-@shared_task(name="delete_expired_sessions")
-def delete_expired_sessions() -> None:
-    is_expired = UserSession.last_used_at <= get_current_time() - SESSION_IDLE_TIMEOUT
-    db.session.execute(delete(UserSession).where(is_expired))

@@ -22,14 +22,19 @@ class IssuedSession:
 
 
 def create_session(user: User, installation_id: str | None, now: datetime) -> IssuedSession:
-    """Issue a token for `user`. An `installation_id` of None creates a new installation."""
+    """Issue a token for `user`, and revoke their previous one on the same installation.
+
+    An `installation_id` of None creates a new installation.
+    """
     installation_id = installation_id or str(uuid4())
     db.session.execute(
         insert(Installation)
         .values(user_id=user.id, id=installation_id, last_pulled_at=now)
         .on_conflict_do_nothing()
     )
-    _delete_expired_sessions(user.id, now)
+    db.session.execute(
+        delete(UserSession).filter_by(user_id=user.id, installation_id=installation_id)
+    )
     session = UserSession(
         id=uuid4(),
         user_id=user.id,
@@ -54,13 +59,5 @@ def revoke_sessions(user_id: UUID, except_session_id: UUID | None = None) -> Non
     db.session.execute(
         delete(UserSession).where(
             UserSession.user_id == user_id, UserSession.id.is_distinct_from(except_session_id)
-        )
-    )
-
-
-def _delete_expired_sessions(user_id: UUID, now: datetime) -> None:
-    db.session.execute(
-        delete(UserSession).where(
-            UserSession.user_id == user_id, UserSession.last_used_at <= now - SESSION_IDLE_TIMEOUT
         )
     )

@@ -1,8 +1,9 @@
 import jwt
 import pytest
 
+from tests.account_requests import run_task, send_login
 from tests.api_client import get_error
-from tests.factories import log_in
+from tests.factories import log_in, sign_up
 
 
 def test_logout_revokes_token(client):
@@ -12,6 +13,30 @@ def test_logout_revokes_token(client):
 
 def test_logout_keeps_other_sessions(app, client):
     log_in(app, client.email).post("/auth/logout")
+
+    assert client.get("/sync").status_code == 200
+
+
+def test_login_revokes_previous_session_of_installation(app):
+    client = sign_up(app, installationId="phone")
+
+    log_in(app, client.email, installationId="phone")
+
+    assert get_error(client.get("/sync")) == (401, "invalid_session")
+
+
+def test_failed_login_keeps_session_of_installation(app):
+    client = sign_up(app, installationId="phone")
+
+    send_login(app, client.email, "wrong password", installationId="phone")
+
+    assert client.get("/sync").status_code == 200
+
+
+def test_same_installation_id_keeps_session_of_another_user(app):
+    client = sign_up(app, installationId="phone")
+
+    sign_up(app, installationId="phone")
 
     assert client.get("/sync").status_code == 200
 
@@ -51,12 +76,15 @@ def test_use_extends_session(client, clock):
     assert client.get("/sync").status_code == 200
 
 
-def test_login_deletes_expired_sessions(app, client, clock, database):
-    clock.advance_time(days=180)
+@pytest.mark.parametrize(("idle_days", "expected_row_count"), [(179, 1), (180, 0)])
+def test_cleanup_deletes_only_expired_sessions(
+    app, client, clock, database, idle_days, expected_row_count
+):
+    clock.advance_time(days=idle_days)
 
-    log_in(app, client.email)
+    run_task(app, "delete_expired_sessions")
 
-    assert database.execute("SELECT count(*) FROM sessions").fetchone() == (1,)
+    assert database.execute("SELECT 1 FROM sessions").rowcount == expected_row_count
 
 
 @pytest.mark.parametrize(
