@@ -24,7 +24,6 @@ from footing.integrations import get_current_time
 from footing.sync.cursor import encode_cursor
 
 CHANGES_EVENT = "changes_available"
-REDIS_CHANNEL = "footing-live-updates"
 REDIS_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1, "socket_keepalive": True}
 # A client sends only its token.
 MAX_MESSAGE_BYTES = 4096
@@ -39,11 +38,12 @@ socket_logger.setLevel(logging.ERROR)
 def init_live_updates(app: Flask) -> None:
     """Serve Socket.IO. Events reach other processes only when REDIS_URL is set."""
     redis_url = app.config["REDIS_URL"]
+    redis_channel = f"{app.config['REDIS_KEY_PREFIX']}:live-updates"
     socketio = SocketIO(
         app,
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
         client_manager=(
-            RedisManager(redis_url, REDIS_CHANNEL, redis_options=REDIS_OPTIONS)
+            RedisManager(redis_url, redis_channel, redis_options=REDIS_OPTIONS)
             if redis_url
             else None
         ),

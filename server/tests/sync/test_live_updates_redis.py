@@ -15,6 +15,14 @@ def config(database_url, redis_url):
     return create_config(database_url, REDIS_URL=redis_url)
 
 
+def test_channel_name_starts_with_key_prefix(database_url, integrations):
+    redis_url = f"redis://127.0.0.1:{find_unused_port()}"
+    config = create_config(database_url, REDIS_URL=redis_url, REDIS_KEY_PREFIX="staging")
+
+    with open_app(config, integrations) as app:
+        assert app.extensions["socketio"].server.manager.channel == "staging:live-updates"
+
+
 @pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
 class TestReachableRedis:
     @pytest.fixture
