@@ -1,5 +1,6 @@
 import {act, render, screen, userEvent} from '@testing-library/react-native';
 import App from '../../App';
+import type {LifecycleState} from '../../src/services/device';
 import {loadInstallationId} from '../../src/services/storage/installation';
 import type {Changes} from '../../src/types/api';
 import {createFakeServices, type FakeServices} from './createFakeServices';
@@ -62,13 +63,20 @@ export async function restartApp(services: FakeServices) {
   await launchApp(services);
 }
 
+export async function setLifecycleState(
+  services: FakeServices,
+  state: LifecycleState,
+) {
+  await act(async () => services.lifecycle.setState(state));
+}
+
 /** Sends the app to the background, and resumes it at `instant` if given. */
 export async function resumeApp(services: FakeServices, instant?: string) {
-  await act(async () => services.lifecycle.setState('background'));
+  await setLifecycleState(services, 'background');
   if (instant) {
     services.clock.setTime(instant);
   }
-  await act(async () => services.lifecycle.setState('active'));
+  await setLifecycleState(services, 'active');
   await advanceTime();
 }
 
