@@ -1,12 +1,10 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useSyncExternalStore} from 'react';
 import type {LifecycleState} from '../services/device';
 import {useServices} from './ServicesContext';
 
 export function useLifecycleState(): LifecycleState {
   const {lifecycle} = useServices();
-  const [state, setState] = useState(() => lifecycle.getState());
-  useEffect(() => lifecycle.subscribe(setState), [lifecycle]);
-  return state;
+  return useSyncExternalStore(lifecycle.subscribe, lifecycle.getState);
 }
 
 /** Calls `listener` each time the app returns to the foreground. */

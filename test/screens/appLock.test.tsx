@@ -120,6 +120,21 @@ test('covers the content while inactive', async () => {
   expect(screen.queryByText('member@example.com')).toBeNull();
 });
 
+test('removes the cover when the app becomes active while it mounts', async () => {
+  const {services} = await renderWithLock();
+  services.appLock.outcome = 'succeed';
+  await setLifecycleState(services, 'inactive');
+  // The navigator's effects run after the guard renders and before it subscribes.
+  jest.spyOn(services.push, 'subscribeToPress').mockImplementation(() => {
+    services.lifecycle.setState('active');
+    return () => {};
+  });
+
+  await restartApp(services);
+
+  expect(screen.getAllByRole('tab')).toHaveLength(5);
+});
+
 test('returns from inactive without locking', async () => {
   const {services} = await renderWithLock();
 
