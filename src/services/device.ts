@@ -41,7 +41,7 @@ export interface Connectivity {
   subscribeToReconnection(listener: () => void): Unsubscribe;
 }
 
-/** `inactive` is iOS's state in the app switcher and under a system prompt. */
+/** `inactive`: still visible, under a system dialog or in iOS's app switcher. */
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {

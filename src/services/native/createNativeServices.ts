@@ -14,7 +14,7 @@ import {billing} from './billing';
 import {createConnectivity} from './connectivity';
 import {credentialStore} from './credentialStore';
 import {haptics} from './haptics';
-import {lifecycle} from './lifecycle';
+import {createLifecycle} from './lifecycle';
 import {locale} from './locale';
 import {createPush} from './push';
 
@@ -32,7 +32,7 @@ export function createNativeServices(apiUrl: string): Services {
     credentialStore,
     haptics,
     httpClient: createHttpClient({baseURL: apiUrl}),
-    lifecycle,
+    lifecycle: createLifecycle(),
     links: {openUrl: url => Linking.openURL(url)},
     liveUpdates: createLiveUpdates(apiUrl),
     locale,

@@ -1,17 +1,38 @@
-import {AppState, type AppStateStatus} from 'react-native';
-import type {Lifecycle, LifecycleState} from '../device';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Platform,
+  type AppStateStatus,
+} from 'react-native';
+import type {Lifecycle, LifecycleState, Unsubscribe} from '../device';
 
+/** Emitted by `MainActivity.onStop`, when the app is no longer visible. */
+const ACTIVITY_STOP_EVENT = 'activityDidStop';
+
+/** Android also reports `background` under a permission or purchase dialog. */
 function toLifecycleState(status: AppStateStatus): LifecycleState {
-  return status === 'active' || status === 'background' ? status : 'inactive';
+  if (status === 'background' && Platform.OS === 'ios') {
+    return 'background';
+  }
+  return status === 'active' ? 'active' : 'inactive';
 }
 
-export const lifecycle: Lifecycle = {
-  getState: () => toLifecycleState(AppState.currentState),
-
-  subscribe(listener) {
-    const subscription = AppState.addEventListener('change', status =>
+function subscribe(listener: (state: LifecycleState) => void): Unsubscribe {
+  const subscriptions = [
+    AppState.addEventListener('change', status =>
       listener(toLifecycleState(status)),
-    );
-    return () => subscription.remove();
-  },
-};
+    ),
+    DeviceEventEmitter.addListener(ACTIVITY_STOP_EVENT, () =>
+      listener('background'),
+    ),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+export function createLifecycle(): Lifecycle {
+  let currentState = toLifecycleState(AppState.currentState);
+  subscribe(state => {
+    currentState = state;
+  });
+  return {getState: () => currentState, subscribe};
+}
