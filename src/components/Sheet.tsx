@@ -33,12 +33,15 @@ interface SheetProps extends PropsWithChildren {
   onClose(): void;
   title: string;
   subtitle?: string;
+  /** Leaves drags on `children` to them. The handle still moves the sheet. */
+  hasDraggableContent?: boolean;
 }
 
 function OpenSheet({
   onClose,
   title,
   subtitle,
+  hasDraggableContent = false,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const {tw} = useTheme();
@@ -93,6 +96,7 @@ function OpenSheet({
       // An edge-to-edge window is not resized, so the sheet has to move itself.
       android_keyboardInputMode="adjustPan"
       enableBlurKeyboardOnGesture
+      enableContentPanningGesture={!hasDraggableContent}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}

@@ -88,7 +88,7 @@ export function TimePickerSheet({
   }
 
   return (
-    <Sheet {...sheetProps} title={title} onClose={onClose}>
+    <Sheet {...sheetProps} hasDraggableContent title={title} onClose={onClose}>
       <TimeForm value={value} onChange={confirmTime} />
     </Sheet>
   );

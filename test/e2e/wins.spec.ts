@@ -80,6 +80,23 @@ test('a swipe reveals Delete', async ({page, device}) => {
   await expect(page.getByRole('alertdialog')).toContainText(WIN_TEXT);
 });
 
+test('a swipe changes the month inside the date sheet', async ({
+  page,
+  device,
+}) => {
+  await device.openAsDemoMember('day8');
+  await page.getByRole('button', {name: 'Add a win'}).tap();
+  await page.getByRole('radio', {name: 'Earlier'}).tap();
+
+  await swipeElement(page.getByRole('button', {name: 'Tuesday 12 January'}), {
+    x: 240,
+  });
+
+  await expect(
+    page.getByRole('heading', {name: 'December 2026'}),
+  ).toBeVisible();
+});
+
 test('a win added offline after expiry reaches the server', async ({
   page,
   device,

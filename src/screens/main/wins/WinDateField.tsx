@@ -54,6 +54,7 @@ export function WinDateField({date, onChange}: WinDatePickerProps) {
       <Sheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
+        hasDraggableContent
         title="Choose a date">
         <WinDatePicker date={date} onChange={handlePickerChange} />
       </Sheet>
