@@ -22,7 +22,7 @@ export function PickerColumn({
   onChange,
 }: PickerColumnProps) {
   const {tw, colors} = useTheme();
-  const textStyle = tw.style('text-[20px] text-text', {
+  const itemStyle = tw.style('bg-background text-[20px] text-text', {
     fontFamily: FONTS.medium,
   });
   return (
@@ -37,13 +37,16 @@ export function PickerColumn({
           selectedValue={options[selectedIndex]}
           onValueChange={(_option, index) => onChange(index)}
           dropdownIconColor={colors.textSecondary}
-          itemStyle={textStyle}
-          style={[
-            tw`min-h-14 border-0 bg-background pl-3 ios:pl-0 android:pl-0`,
-            textStyle,
-          ]}>
+          itemStyle={itemStyle}
+          style={[tw`min-h-14 border-0 pl-3 ios:pl-0 android:pl-0`, itemStyle]}>
           {options.map(option => (
-            <Picker.Item key={option} label={option} value={option} />
+            <Picker.Item
+              key={option}
+              label={option}
+              value={option}
+              // Android ignores the picker's `itemStyle`.
+              style={itemStyle}
+            />
           ))}
         </Picker>
       </View>
