@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Icon, type IconName} from '../components/Icon';
 import {useIsSheetVisible} from '../components/SheetVisibility';
@@ -21,11 +21,13 @@ const MAX_LABEL_SCALE = 1.25;
 
 interface TabProps {
   name: keyof TabParams;
+  /** Such as "2 of 5". */
+  positionText: string;
   isSelected: boolean;
   onPress(): void;
 }
 
-function Tab({name, isSelected, onPress}: TabProps) {
+function Tab({name, positionText, isSelected, onPress}: TabProps) {
   const {tw} = useTheme();
   const color = isSelected ? 'primary' : 'textSecondary';
   const pillStyle = useAnimatedStyle(() => ({
@@ -38,6 +40,8 @@ function Tab({name, isSelected, onPress}: TabProps) {
       role="tab"
       aria-label={name}
       aria-selected={isSelected}
+      // iOS has no trait for the `tab` role, so VoiceOver would not speak it.
+      aria-valuetext={Platform.select({ios: `tab, ${positionText}`})}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
@@ -86,6 +90,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           <Tab
             key={route.key}
             name={route.name as keyof TabParams}
+            positionText={`${index + 1} of ${state.routes.length}`}
             isSelected={index === state.index}
             onPress={() => selectTab(route, index === state.index)}
           />
