@@ -49,7 +49,7 @@ export function FieldCaption({
     <View style={tw`flex-row items-start gap-1.5`}>
       {icon && (
         <View style={tw`pt-0.5`}>
-          <Icon name={icon} size={16} color={color} />
+          <Icon isInline name={icon} size={16} color={color} />
         </View>
       )}
       {message ? (

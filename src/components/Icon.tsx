@@ -3,7 +3,7 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import {useTheme} from '../context/ThemeContext';
-import type {ColorName} from '../theme/tokens';
+import {MAX_FONT_SCALE, type ColorName} from '../theme/tokens';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -11,16 +11,25 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Scales with the system text size, to stay level with a first line of text. */
+  isInline?: boolean;
 }
 
 /** A decorative Material icon, hidden from screen readers. */
-export function Icon({name, size = 24, color = 'textSecondary'}: IconProps) {
+export function Icon({
+  name,
+  size = 24,
+  color = 'textSecondary',
+  isInline = false,
+}: IconProps) {
   const {colors} = useTheme();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       color={colors[color]}
     />
   );

@@ -40,7 +40,12 @@ export function InlineMessage({
     <View
       style={tw`flex-row items-start gap-2.5 rounded-field px-3.5 bg-${background}`}>
       <View style={tw`pt-3`}>
-        <Icon name={icon ?? defaultIcon} size={20} color={foreground} />
+        <Icon
+          isInline
+          name={icon ?? defaultIcon}
+          size={20}
+          color={foreground}
+        />
       </View>
       <View style={tw.style('flex-1 pt-3', !onAction && 'pb-3')}>
         <Text role={variant === 'error' ? 'alert' : 'status'} variant="caption">

@@ -17,7 +17,7 @@ function InsightRow({icon, color, text}: InsightRowProps) {
   const {tw} = useTheme();
   return (
     <View style={tw`flex-row gap-2`}>
-      <Icon name={icon} size={18} color={color} />
+      <Icon isInline name={icon} size={18} color={color} />
       <Text variant="caption" color="textSecondary" style={tw`flex-1`}>
         {text}
       </Text>

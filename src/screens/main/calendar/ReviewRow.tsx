@@ -30,7 +30,7 @@ export function ReviewRow({
   const isLargeText = useIsLargeText();
   return (
     <Card variant="inset" style={tw`flex-row gap-2.5`}>
-      <Icon name={icon} size={20} color="primary" />
+      <Icon isInline name={icon} size={20} color="primary" />
       <View style={tw`flex-1 gap-0.5`}>
         <View style={isLargeText ? tw`items-start` : tw`flex-row`}>
           <View

@@ -15,7 +15,7 @@ export function BenefitList() {
     <View style={tw`gap-1`}>
       {BENEFITS.map(benefit => (
         <View key={benefit} style={tw`flex-row gap-2`}>
-          <Icon name="check" size={20} color="success" />
+          <Icon isInline name="check" size={20} color="success" />
           <Text style={tw`flex-1`}>{benefit}</Text>
         </View>
       ))}
