@@ -38,6 +38,7 @@ export const winTextSchema = v.pipe(
 
 export const goalSchema = v.pipe(
   createTextSchema(GOAL_MAX_LENGTH),
+  v.nonEmpty('Write a small goal to aim for.'),
   v.minCodePoints(3, 'Use at least 3 characters.'),
 );
 

@@ -206,7 +206,7 @@ describe('weekly review', () => {
     await pressButton('Previous week');
 
     expect(
-      screen.getByText('A week away. Everyone has them.'),
+      screen.getByText('A week off. Everyone has them.'),
     ).toBeOnTheScreen();
   });
 

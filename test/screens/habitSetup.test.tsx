@@ -83,6 +83,7 @@ describe('goal', () => {
   });
 
   test.each([
+    ['Write a small goal to aim for.', ' '],
     ['Use at least 3 characters.', ' ab '],
     ['Keep it to 120 characters or fewer.', '🌱'.repeat(121)],
   ])('an invalid length shows "%s"', async (expectedMessage, goal) => {

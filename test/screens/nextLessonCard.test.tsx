@@ -62,7 +62,7 @@ describe('after the course', () => {
   test('states that it is finished', async () => {
     await renderSignedInApp(records);
 
-    expect(screen.getByText('Course finished')).toBeOnTheScreen();
+    expect(screen.getByText('Path finished')).toBeOnTheScreen();
   });
 
   test('opens a lesson to reread', async () => {

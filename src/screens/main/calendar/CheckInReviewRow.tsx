@@ -13,7 +13,7 @@ export function CheckInReviewRow({review}: {review: WeeklyReview}) {
       return `You joined on ${formatWeekday(midweekJoinDate)}.`;
     }
     return checkInCount === 0 && !isInProgress
-      ? 'A week away. Everyone has them.'
+      ? 'A week off. Everyone has them.'
       : undefined;
   }
 

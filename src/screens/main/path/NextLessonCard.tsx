@@ -63,7 +63,7 @@ export function NextLessonCard() {
         <LessonPreview
           icon="flag-checkered"
           tone="success"
-          overline="Course finished"
+          overline="Path finished"
           title="You’ve read every lesson"
         />
       )}
