@@ -5,6 +5,7 @@ import {Button} from './Button';
 import {LandscapeScreen} from './LandscapeScreen';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
+import {useIsShortWindow} from './useIsShortWindow';
 
 interface CelebrationLayoutProps extends PropsWithChildren {
   /** Names the milestone, above the title. */
@@ -28,6 +29,7 @@ export function CelebrationLayout({
 }: CelebrationLayoutProps) {
   const {tw} = useTheme();
   const {haptics} = useServices();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(`${overline}. ${title}`);
   useEffect(() => {
     haptics.playFeedback('success');
@@ -36,9 +38,13 @@ export function CelebrationLayout({
   return (
     <LandscapeScreen
       stoneCount={stoneCount}
-      heightRatio={0.5}
+      heightRatio={isShortWindow ? 0.44 : 0.5}
       footer={<Button title={continueLabel} onPress={onContinue} />}>
-      <Text variant="label" color="success" align="center" style={tw`mt-4`}>
+      <Text
+        variant="label"
+        color="success"
+        align="center"
+        style={!isShortWindow && tw`mt-4`}>
         {overline}
       </Text>
       <Text variant="title" align="center" style={tw`px-3`}>

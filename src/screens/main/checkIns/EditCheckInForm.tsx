@@ -81,19 +81,19 @@ export function EditCheckInForm({
         />
       )}
       <InlineMessage message={submitError} />
-      <View style={tw`flex-row flex-wrap-reverse gap-2`}>
-        <Button
-          title={areValuesEqual(edit, edit.base) ? 'Cancel' : 'Discard'}
-          variant="tinted"
-          onPress={discardEdit}
-          style={tw`min-w-26 grow`}
-        />
+      <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           title="Save changes"
           isLoading={formik.isSubmitting}
           isDisabled={hasConflict}
           onPress={submitForm}
           style={tw`max-w-full grow-3`}
+        />
+        <Button
+          title={areValuesEqual(edit, edit.base) ? 'Cancel' : 'Discard'}
+          variant="text"
+          onPress={discardEdit}
+          style={tw`min-w-26 grow`}
         />
       </View>
     </>

@@ -64,7 +64,7 @@ export function HabitSetupScreen({
       title={isEditing ? 'Edit your habit' : 'Make it yours'}
       footer={<HabitSetupFooter form={form} onSave={handleSave} />}
       scrollRef={scrollRef}
-      contentStyle={tw`gap-3 pb-1 pt-1`}>
+      contentStyle={tw`gap-3 pb-0`}>
       {lesson?.habitText ? <HabitCallout text={lesson.habitText} /> : null}
       <GoalField
         form={formik}
