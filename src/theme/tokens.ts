@@ -107,6 +107,7 @@ const lightArtwork = {
   logoBackground: '#15549F',
   logoStones: ['#FFFFFF', '#A7CAF6', '#F6B23C'],
   trophyShade: '#E0961A',
+  backdrop: lightColors.accentTint,
 };
 
 export type ArtworkColors = typeof lightArtwork;
@@ -124,6 +125,7 @@ const darkArtwork: ArtworkColors = {
   stones: ['#3B7FD4', '#5C9CEA', '#8ABBF4', '#B5D2F6', '#E0ECFC', '#F6B23C'],
   stoneOutline: '#9DB8DB',
   stoneShadow: 'rgba(0, 0, 0, 0.3)',
+  backdrop: darkColors.primaryTint,
 };
 
 export const ARTWORK_COLORS = {light: lightArtwork, dark: darkArtwork};

@@ -10,7 +10,7 @@ export function TrophyIllustration({size = 200}: {size?: number}) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 200 200">
-        <Circle cx={100} cy={100} r={100} fill={colors.accentTint} />
+        <Circle cx={100} cy={100} r={100} fill={artwork.backdrop} />
         <Path
           d="M72 69H56v9c0 13 9 21 22 22M128 69h16v9c0 13-9 21-22 22"
           fill="none"

@@ -6,13 +6,13 @@ import {useTheme} from '../../context/ThemeContext';
 const ILLUSTRATION_RATIO = 0.72;
 
 export function FramedStageIllustration({stage}: {stage: number}) {
-  const {tw} = useTheme();
+  const {tw, artwork} = useTheme();
   const diameter = useIsShortWindow() ? 104 : 192;
   return (
     <View
       style={[
-        tw`items-center justify-center rounded-full bg-accentTint pb-2`,
-        {width: diameter, height: diameter},
+        tw`items-center justify-center rounded-full pb-2`,
+        {width: diameter, height: diameter, backgroundColor: artwork.backdrop},
       ]}>
       <StageIllustration stage={stage} size={diameter * ILLUSTRATION_RATIO} />
     </View>
