@@ -88,11 +88,13 @@ class HistoryGenerator:
             if lesson.habit_text and entry.unlock_at <= context.occurred_at
         ]
         is_after_course = habit_date > self._unlocked_lessons[-1].PathEntry.unlock_date + ONE_WEEK
-        lesson = self._random.choice(habit_lessons) if is_after_course else habit_lessons[-1]
+        # Indexing by week gives consecutive weeks different goals.
+        week_index = (get_week_start(habit_date) - get_week_start(self._start_date)) // ONE_WEEK
+        lesson = habit_lessons[week_index % len(habit_lessons) if is_after_course else -1]
         return {
             "week_start": get_week_start(habit_date),
             "lesson_id": lesson.id,
-            "goal": self._random.choice(lesson.suggested_goals),
+            "goal": lesson.suggested_goals[week_index % len(lesson.suggested_goals)],
             "weekday": habit_date.weekday(),
             "time": self._random.choice(HABIT_TIMES),
             "reminder": True,

@@ -2,6 +2,9 @@
 
 # ruff: noqa: RUF001
 
+FIRST_NAMES = ("alex", "ana", "ben", "dan", "ines", "jo", "leah", "maya", "noor", "omar", "zoe")
+LAST_NAMES = ("ali", "bell", "chen", "cole", "diaz", "gray", "hart", "khan", "lee", "reid", "shah")
+
 NOTES = (
     "Looked at the balance before breakfast. Less frightening than I expected.",
     "Opened the letter that has been on the fridge all week.",
