@@ -6,7 +6,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import {getLocalDate, type LocalDate} from '../domain/dates';
+import {getLocalDate} from '../domain/dates';
 import type {Services} from '../services/Services';
 import {
   createFormatters,
@@ -21,8 +21,6 @@ export const TICK_INTERVAL_MS = 60_000;
 
 interface DeviceTime extends FormatterSettings {
   now: number;
-  today: LocalDate;
-  timezone: string;
 }
 
 interface TimeContextValue extends Omit<DeviceTime, 'now'> {
@@ -84,8 +82,8 @@ export function TimeProvider({children}: PropsWithChildren) {
     [today, timezone, region, uses24HourClock, refreshTime, refreshDate],
   );
   const formatters = useMemo(
-    () => createFormatters({region, uses24HourClock, today}),
-    [region, uses24HourClock, today],
+    () => createFormatters({region, uses24HourClock, today, timezone}),
+    [region, uses24HourClock, today, timezone],
   );
 
   return (

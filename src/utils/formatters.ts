@@ -1,10 +1,16 @@
 import moment from 'moment-timezone';
-import type {DateRange, LocalDate} from '../domain/dates';
+import {
+  getLocalDate,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+} from '../domain/dates';
 
 export interface FormatterSettings {
   region: string;
   uses24HourClock: boolean;
   today: LocalDate;
+  timezone: string;
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
@@ -31,6 +37,7 @@ export function createFormatters({
   region,
   uses24HourClock,
   today,
+  timezone,
 }: FormatterSettings) {
   /** The formatter adds the year only to dates outside the current year. */
   function createDayFormatter(
@@ -47,13 +54,17 @@ export function createFormatters({
         : formatWithYear(date);
   }
 
+  const formatDate = createDayFormatter({day: 'numeric', month: 'long'});
   const shortDateOptions = {day: 'numeric', month: 'short'} as const;
   const formatShortDate = createDayFormatter(shortDateOptions);
   const formatDayAndMonth = createDateFormatter(region, shortDateOptions);
 
   return {
     /** 14 January */
-    formatDate: createDayFormatter({day: 'numeric', month: 'long'}),
+    formatDate,
+    /** Formats the date of `instant` in `timezone`, as `formatDate` does. */
+    formatInstantDate: (instant: Instant): string =>
+      formatDate(getLocalDate(instant, timezone)),
     /** 14 Jan */
     formatShortDate,
     /** 14 Jan, in any year */

@@ -4,8 +4,7 @@ import {RowGroup} from '../../components/RowGroup';
 import {StackScreen} from '../../components/StackScreen';
 import {Text} from '../../components/Text';
 import {useAnnouncement} from '../../components/useAnnouncement';
-import {useFormatters, useTime} from '../../context/TimeContext';
-import {getLocalDate} from '../../domain/dates';
+import {useFormatters} from '../../context/TimeContext';
 import {isLowerResult} from '../../domain/reports';
 import type {MemberScreenProps} from '../../navigation/types';
 import {AreaChart} from './report/AreaChart';
@@ -16,8 +15,7 @@ import {useReport} from './useReports';
 
 export function ReportScreen({navigation, route}: MemberScreenProps<'Report'>) {
   const {assessmentId, isNew} = route.params;
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
   const report = useReport(assessmentId);
   useAnnouncement(isNew ? 'Your report is ready.' : null);
 
@@ -34,7 +32,7 @@ export function ReportScreen({navigation, route}: MemberScreenProps<'Report'>) {
       headerCenter={
         !isNew && (
           <Text role="heading" variant="headline">
-            {formatDate(getLocalDate(report.takenAt, timezone))}
+            {formatInstantDate(report.takenAt)}
           </Text>
         )
       }

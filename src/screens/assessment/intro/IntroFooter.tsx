@@ -4,16 +4,14 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
+import {useFormatters} from '../../../context/TimeContext';
 import {listAnswers} from '../../../domain/assessmentDraft';
-import {getLocalDate} from '../../../domain/dates';
 import {useAssessmentDraft} from '../useAssessmentDraft';
 
 export function IntroFooter({onStart}: {onStart(): void}) {
   const {questions} = useMemberData().content;
   const {status, accessEndsAt} = useMembership();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
 
   // Drafts are not observable; this renders again on return from Questions.
   useIsFocused();
@@ -32,7 +30,7 @@ export function IntroFooter({onStart}: {onStart(): void}) {
       )}
       {status === 'trial' && (
         <Text variant="caption" color="textSecondary" align="center">
-          {`Your free trial runs until ${formatDate(getLocalDate(accessEndsAt, timezone))}.`}
+          {`Your free trial runs until ${formatInstantDate(accessEndsAt)}.`}
         </Text>
       )}
       <Button

@@ -2,8 +2,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/ThemeContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 import {isStageUp, type Report} from '../../../domain/reports';
 import {ActivitySummary} from './ActivitySummary';
 
@@ -21,8 +20,7 @@ function describeStageChange(report: Report, previousStage: number): string {
 /** Compares `report` with the one before it. A first report renders nothing. */
 export function ComparisonCard({report}: {report: Report}) {
   const {tw} = useTheme();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
   const {previous} = report;
 
   if (!previous) {
@@ -32,7 +30,7 @@ export function ComparisonCard({report}: {report: Report}) {
     <Card style={tw`gap-3`}>
       <View style={tw`gap-1`}>
         <Text role="heading" variant="headline">
-          {`Since ${formatDate(getLocalDate(previous.takenAt, timezone))}`}
+          {`Since ${formatInstantDate(previous.takenAt)}`}
         </Text>
         <Text color="textSecondary">
           {describeStageChange(report, previous.stage)}

@@ -6,8 +6,7 @@ import {StageIllustration} from '../../../components/illustrations/StageIllustra
 import {Text} from '../../../components/Text';
 import {useIsLargeText} from '../../../components/useIsLargeText';
 import {useTheme} from '../../../context/ThemeContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 import {isStageUp, type Report} from '../../../domain/reports';
 
 interface ReportListItemProps {
@@ -18,8 +17,7 @@ interface ReportListItemProps {
 export function ReportListItem({report, onPress}: ReportListItemProps) {
   const {tw} = useTheme();
   const isLargeText = useIsLargeText();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
   const {stage, takenAt, total} = report;
 
   return (
@@ -27,7 +25,7 @@ export function ReportListItem({report, onPress}: ReportListItemProps) {
       {!isLargeText && <StageIllustration stage={stage.number} size={56} />}
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="caption" color="textSecondary">
-          {formatDate(getLocalDate(takenAt, timezone))}
+          {formatInstantDate(takenAt)}
         </Text>
         <Text variant="headline">{stage.title}</Text>
         <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>

@@ -7,8 +7,7 @@ import {Text} from '../../../components/Text';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
 import {useTheme} from '../../../context/ThemeContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 import {ManageSubscriptionButton} from '../membership/ManageSubscriptionButton';
 import {usePurchase} from '../membership/usePurchase';
 import {TrialProgressBar} from './TrialProgressBar';
@@ -16,9 +15,8 @@ import {TrialProgressBar} from './TrialProgressBar';
 function useMembershipSummary(): string {
   const {user} = useMemberData();
   const {status, accessEndsAt, willRenew} = useMembership();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
-  const endDate = formatDate(getLocalDate(accessEndsAt, timezone));
+  const {formatInstantDate} = useFormatters();
+  const endDate = formatInstantDate(accessEndsAt);
 
   switch (status) {
     case 'checking':

@@ -1,21 +1,19 @@
 import {ListRow} from '../../../components/ListRow';
 import {useRetake} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 
 export function RetakeRow({onPress}: {onPress(): void}) {
   const retake = useRetake();
   const {status} = useMembership();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
 
   function getDisabledReason(): string | null {
     if (status === 'expired') {
       return 'Available with a membership';
     }
     if (retake && !retake.isDue) {
-      return `Available on ${formatDate(getLocalDate(retake.availableAt, timezone))}`;
+      return `Available on ${formatInstantDate(retake.availableAt)}`;
     }
     return null;
   }

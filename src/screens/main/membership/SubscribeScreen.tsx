@@ -7,8 +7,7 @@ import {useLayoutSize} from '../../../components/useLayoutSize';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
 import {useTheme} from '../../../context/ThemeContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 import type {MemberScreenProps} from '../../../navigation/types';
 import {MembershipOffer} from './MembershipOffer';
 import {useProducts} from './useProducts';
@@ -18,13 +17,12 @@ export function SubscribeScreen({navigation}: MemberScreenProps<'Subscribe'>) {
   const {tw} = useTheme();
   const {latestAssessment} = useMemberData();
   const {status, accessEndsAt} = useMembership();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
   const {width, height, onLayout} = useLayoutSize();
   const isShortWindow = useIsShortWindow();
   const selection = useProducts();
   const purchase = usePurchase();
-  const endDate = formatDate(getLocalDate(accessEndsAt, timezone));
+  const endDate = formatInstantDate(accessEndsAt);
 
   useEffect(() => {
     if (status === 'active') {

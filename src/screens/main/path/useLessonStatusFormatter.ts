@@ -1,17 +1,15 @@
 import {useMemberData} from '../../../context/MemberDataContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 import type {PathLesson} from '../../../domain/path';
 
 /** Formats a lesson's status, such as "Opens 21 January". */
 export function useLessonStatusFormatter(): (lesson: PathLesson) => string {
   const {accessTime} = useMemberData();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
 
   return ({status, finishedAt, unlockAt, readingMinutes}) => {
     if (finishedAt) {
-      return `Finished ${formatDate(getLocalDate(finishedAt, timezone))}`;
+      return `Finished ${formatInstantDate(finishedAt)}`;
     }
     if (status === 'open') {
       return `Ready to read · ${readingMinutes}\u00A0min`;
@@ -20,6 +18,6 @@ export function useLessonStatusFormatter(): (lesson: PathLesson) => string {
     if (Date.parse(unlockAt) <= accessTime) {
       return 'Opens after your membership is confirmed';
     }
-    return `Opens ${formatDate(getLocalDate(unlockAt, timezone))}`;
+    return `Opens ${formatInstantDate(unlockAt)}`;
   };
 }

@@ -1,7 +1,6 @@
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useMembership} from '../../../context/MembershipContext';
-import {useFormatters, useTime} from '../../../context/TimeContext';
-import {getLocalDate} from '../../../domain/dates';
+import {useFormatters} from '../../../context/TimeContext';
 
 interface UnlockCondition {
   /** The first lesson that is due after the member's access ends. */
@@ -13,8 +12,7 @@ interface UnlockCondition {
 export function useUnlockCondition(): UnlockCondition | null {
   const {path} = useMemberData();
   const {status, accessEndsAt, willRenew} = useMembership();
-  const {timezone} = useTime();
-  const {formatDate} = useFormatters();
+  const {formatInstantDate} = useFormatters();
   const lesson = path.find(
     ({unlockAt}) => Date.parse(unlockAt) >= accessEndsAt,
   );
@@ -22,7 +20,7 @@ export function useUnlockCondition(): UnlockCondition | null {
   if (willRenew || !lesson) {
     return null;
   }
-  const endDate = formatDate(getLocalDate(accessEndsAt, timezone));
+  const endDate = formatInstantDate(accessEndsAt);
   const message =
     status === 'trial'
       ? `Your trial runs to ${endDate}. Later lessons open while you’re a member.`
