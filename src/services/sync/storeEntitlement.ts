@@ -1,3 +1,4 @@
+import {resolveWithinTimeout} from '../../utils/resolveWithinTimeout';
 import type {Billing, StoreEntitlement} from '../Billing';
 import type {RejectedReceipt} from '../storage/memberState';
 
@@ -10,13 +11,7 @@ const STORE_TIMEOUT_MS = 3_000;
 export function findStoreEntitlement(
   billing: Billing,
 ): Promise<StoreEntitlement | null> {
-  return new Promise(resolve => {
-    const timer = setTimeout(() => resolve(null), STORE_TIMEOUT_MS);
-    billing
-      .currentEntitlement()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+  return resolveWithinTimeout(billing.currentEntitlement(), STORE_TIMEOUT_MS);
 }
 
 /** False for a receipt that the server rejected, such as another account's. */

@@ -4,23 +4,12 @@ import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {showErrorToast} from '../../../components/showErrorToast';
 import {useMemberSession} from '../../../context/MemberSessionContext';
 import {useSessionManager} from '../../../context/SessionContext';
-import type {SyncEngine} from '../../../services/sync/SyncEngine';
+import {resolveWithinTimeout} from '../../../utils/resolveWithinTimeout';
 import {useAsyncAction} from '../../../utils/useAsyncAction';
 import {useAssessmentDraft} from '../../assessment/useAssessmentDraft';
 import {describeUnsyncedData} from './unsyncedData';
 
 const SYNC_TIMEOUT_MS = 3_000;
-
-/** Resolves when a sync succeeds, fails or exceeds `SYNC_TIMEOUT_MS`. */
-function attemptSync(syncEngine: SyncEngine): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
-    syncEngine
-      .syncNow()
-      .then(resolve, () => resolve())
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 /** Syncs, asks before discarding anything that is still unsynced, and signs out. */
 export function SignOutButton() {
@@ -37,7 +26,7 @@ export function SignOutButton() {
   const {runAction, isPending} = useAsyncAction(async () => {
     const {pendingMutations, pendingReceipt} = session.store.getState();
     if (pendingMutations.length > 0 || pendingReceipt) {
-      await attemptSync(session.syncEngine);
+      await resolveWithinTimeout(session.syncEngine.syncNow(), SYNC_TIMEOUT_MS);
     }
     const description = describeUnsyncedData(
       session.store,

@@ -1,0 +1,12 @@
+/** Resolves to null if `promise` rejects or takes longer than `timeoutMs`. */
+export function resolveWithinTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value | null> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => resolve(null), timeoutMs);
+    promise
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
