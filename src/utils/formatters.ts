@@ -26,6 +26,8 @@ function createDateFormatter(
   return date => {
     format ??= new Intl.DateTimeFormat(`en-${region}`, {
       ...options,
+      // iOS otherwise uses the region's calendar, such as the Buddhist one.
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
     return format.format(Date.parse(date));

@@ -24,3 +24,13 @@ test('formats the date of an instant in the device’s timezone', () => {
 
   expect(formatInstantDate('2027-01-14T20:00:00Z')).toBe('15 January');
 });
+
+test('formats Gregorian dates in a locale with another calendar', () => {
+  // Node needs the `-u-ca` extension to select a calendar for English.
+  const {formatMonth} = createFormatters({
+    ...SETTINGS,
+    region: 'TH-u-ca-buddhist',
+  });
+
+  expect(formatMonth('2027-01-14')).toBe('January 2027');
+});
