@@ -11,23 +11,19 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isLoading?: boolean;
+  cancelLabel: string;
   onConfirm(): void;
   /** Also called on a backdrop press and on Android's back button. */
   onCancel(): void;
 }
 
-/** A modal question with a confirm and a cancel button. */
+/** A modal question that confirms a destructive action. */
 export function ConfirmDialog({
   isOpen,
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = false,
-  isLoading = false,
+  cancelLabel,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -56,12 +52,7 @@ export function ConfirmDialog({
           <Text color="textSecondary" style={tw`mb-3`}>
             {message}
           </Text>
-          <Button
-            title={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
+          <Button title={confirmLabel} variant="danger" onPress={onConfirm} />
           <Button title={cancelLabel} variant="tinted" onPress={onCancel} />
         </View>
       </ScrollView>

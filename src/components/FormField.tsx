@@ -3,7 +3,7 @@ import {TextField, type TextFieldProps} from './TextField';
 
 interface FormFieldProps<Values> extends Omit<
   TextFieldProps,
-  'value' | 'error' | 'onBlur'
+  'value' | 'error' | 'onChangeText' | 'onBlur'
 > {
   /** The result of `useFormik`. Formik's context does not cross a sheet's portal. */
   form: FormikProps<Values>;
@@ -17,7 +17,6 @@ interface FormFieldProps<Values> extends Omit<
 export function FormField<Values>({
   form,
   name,
-  onChangeText,
   ...fieldProps
 }: FormFieldProps<Values>) {
   const {value, error, touched} = form.getFieldMeta<string>(name);
@@ -26,10 +25,7 @@ export function FormField<Values>({
       {...fieldProps}
       value={value}
       error={touched ? error : undefined}
-      onChangeText={text => {
-        form.setFieldValue(name, text);
-        onChangeText?.(text);
-      }}
+      onChangeText={text => form.setFieldValue(name, text)}
       onBlur={() => {
         if (value !== '') {
           // Validating on blur would clear an error that the server returned.

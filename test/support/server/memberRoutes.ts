@@ -5,7 +5,7 @@ import type {FakeAccount, FakeServer} from './FakeServer';
 import {createErrorResponse, type FakeResponse} from './messages';
 import {getChanges, pushMutations} from './syncRoutes';
 
-export const EXPORT_URL = 'https://files.test/export.zip';
+const EXPORT_URL = 'https://files.test/export.zip';
 
 interface RouteContext {
   server: FakeServer;

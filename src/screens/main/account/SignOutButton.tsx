@@ -53,7 +53,6 @@ export function SignOutButton() {
         message={warning ?? ''}
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
-        isDestructive
         onConfirm={signOut}
         onCancel={() => setWarning(null)}
       />

@@ -91,7 +91,6 @@ export function CheckInSummary({
         message="They will be removed from all your devices. The day still counts towards your streak."
         confirmLabel="Erase"
         cancelLabel="Keep them"
-        isDestructive
         onConfirm={eraseDetails}
         onCancel={() => setIsDialogOpen(false)}
       />

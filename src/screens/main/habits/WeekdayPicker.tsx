@@ -6,6 +6,7 @@ import {useServices} from '../../../context/ServicesContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {useFormatters, useTime} from '../../../context/TimeContext';
 import {DAYS_PER_WEEK, listDates, type LocalDate} from '../../../domain/dates';
+import {getDayOfMonth} from '../../../domain/months';
 
 const APPEARANCES = {
   selected: {background: 'primary', color: 'onPrimary'},
@@ -41,7 +42,7 @@ function DayOption({date, isSelected, onPress}: DayOptionProps) {
           {formatWeekday(date).slice(0, 3)}
         </Text>
         <Text variant="bodyStrong" color={color}>
-          {Number(date.slice(-2))}
+          {getDayOfMonth(date)}
         </Text>
       </View>
     </Touchable>

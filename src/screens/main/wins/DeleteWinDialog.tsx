@@ -27,7 +27,6 @@ export function DeleteWinDialog({win, onClose}: DeleteWinDialogProps) {
   return (
     <ConfirmDialog
       isOpen
-      isDestructive
       title="Delete this win?"
       message={`“${win.text}” will be removed from all your devices. This can’t be undone.`}
       confirmLabel="Delete"
