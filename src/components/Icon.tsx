@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useTheme} from '../context/ThemeContext';
 import {MAX_FONT_SCALE, type ColorName} from '../theme/tokens';
 
@@ -16,21 +17,18 @@ interface IconProps {
 }
 
 /** A decorative Material icon, hidden from screen readers. */
-export function Icon({
-  name,
-  size = 24,
-  color = 'textSecondary',
-  isInline = false,
-}: IconProps) {
-  const {colors} = useTheme();
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      allowFontScaling={isInline}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      color={colors[color]}
-    />
-  );
-}
+export const Icon = memo(
+  ({name, size = 24, color = 'textSecondary', isInline = false}: IconProps) => {
+    const {colors} = useTheme();
+    return (
+      <MaterialDesignIcons
+        aria-hidden
+        name={name}
+        size={size}
+        allowFontScaling={isInline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        color={colors[color]}
+      />
+    );
+  },
+);

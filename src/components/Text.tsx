@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -31,24 +32,26 @@ const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
 };
 
 /** Text in the type scale. Title and heading variants have the heading role. */
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  style,
-  ...textProps
-}: TextProps) {
-  const {colors} = useTheme();
-  return (
-    <NativeText
-      role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
-      style={[
-        TYPE_SCALE[variant],
-        {color: colors[color], textAlign: align},
-        style,
-      ]}
-      {...textProps}
-    />
-  );
-}
+export const Text = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    align,
+    style,
+    ...textProps
+  }: TextProps) => {
+    const {colors} = useTheme();
+    return (
+      <NativeText
+        role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
+        maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
+        style={[
+          TYPE_SCALE[variant],
+          {color: colors[color], textAlign: align},
+          style,
+        ]}
+        {...textProps}
+      />
+    );
+  },
+);

@@ -41,6 +41,12 @@ export function useSyncStatus(): SyncStatus {
   return useSyncExternalStore(syncEngine.subscribe, syncEngine.getState);
 }
 
+/** Unlike `useSyncStatus`, does not render the caller for every sync. */
+export function useHasSyncFailed(): boolean {
+  const {subscribe, getState} = useMemberSession().syncEngine;
+  return useSyncExternalStore(subscribe, () => getState().error !== null);
+}
+
 /** The returned function rejects with `StorageError` if the write fails. */
 export function useEnqueueMutation(): (input: MutationInput) => Promise<void> {
   const {syncEngine} = useMemberSession();

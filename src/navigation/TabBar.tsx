@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {Platform, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Icon, type IconName} from '../components/Icon';
@@ -20,20 +21,32 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 const MAX_LABEL_SCALE = 1.25;
 
 interface TabProps {
-  name: keyof TabParams;
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
   /** Such as "2 of 5". */
   positionText: string;
   isSelected: boolean;
-  onPress(): void;
 }
 
-function Tab({name, positionText, isSelected, onPress}: TabProps) {
+const Tab = memo(({route, navigation, positionText, isSelected}: TabProps) => {
   const {tw} = useTheme();
+  const name = route.name as keyof TabParams;
   const color = isSelected ? 'primary' : 'textSecondary';
   const pillStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, {duration: 180}),
     transform: [{scaleX: withTiming(isSelected ? 1 : 0.6, {duration: 180})}],
   }));
+
+  function selectTab() {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
 
   return (
     <Touchable
@@ -44,7 +57,7 @@ function Tab({name, positionText, isSelected, onPress}: TabProps) {
       aria-valuetext={Platform.select({ios: `tab, ${positionText}`})}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
-      onPress={onPress}
+      onPress={selectTab}
       style={tw`flex-1 items-center gap-0.5 pt-2`}>
       <View style={tw`h-7.5 w-14 items-center justify-center`}>
         <Animated.View
@@ -57,26 +70,12 @@ function Tab({name, positionText, isSelected, onPress}: TabProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** The `tabBar` of the bottom tab navigator. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {tw} = useTheme();
   const isSheetVisible = useIsSheetVisible();
-
-  function selectTab(
-    route: (typeof state.routes)[number],
-    isSelected: boolean,
-  ) {
-    const event = navigation.emit({
-      type: 'tabPress',
-      target: route.key,
-      canPreventDefault: true,
-    });
-    if (!isSelected && !event.defaultPrevented) {
-      navigation.navigate(route.name, route.params);
-    }
-  }
 
   return (
     <View
@@ -89,10 +88,10 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
-            name={route.name as keyof TabParams}
+            route={route}
+            navigation={navigation}
             positionText={`${index + 1} of ${state.routes.length}`}
             isSelected={index === state.index}
-            onPress={() => selectTab(route, index === state.index)}
           />
         ))}
       </View>

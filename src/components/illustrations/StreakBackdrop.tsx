@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import Animated, {
   Easing,
@@ -14,7 +15,7 @@ const RISE_TIMING = {duration: 900, easing: Easing.out(Easing.cubic)};
  * Decorative hills and a sun that fill a hero card. The sun covers the rightmost
  * 104 points of the upper half, and rises when `isSunRisen` becomes true.
  */
-export function StreakBackdrop({isSunRisen}: {isSunRisen: boolean}) {
+export const StreakBackdrop = memo(({isSunRisen}: {isSunRisen: boolean}) => {
   const {tw, colors, artwork} = useTheme();
   const sunStyle = useAnimatedStyle(() => ({
     transform: [
@@ -52,4 +53,4 @@ export function StreakBackdrop({isSunRisen}: {isSunRisen: boolean}) {
       <View style={[tw`flex-1`, {backgroundColor: artwork.heroHillFront}]} />
     </View>
   );
-}
+});

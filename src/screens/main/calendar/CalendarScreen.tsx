@@ -16,6 +16,7 @@ export function CalendarScreen() {
   const refreshData = useRefresh();
   const {range, selectedDate, selectDate, review} = useCalendarSelection();
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
+  const closeSheet = useCallback(() => setSheetDate(null), []);
 
   const handleDayPress = useCallback(
     (date: LocalDate) => {
@@ -44,7 +45,7 @@ export function CalendarScreen() {
         selectedDate={selectedDate}
         onSelectDate={selectDate}
       />
-      <CheckInSheet localDate={sheetDate} onClose={() => setSheetDate(null)} />
+      <CheckInSheet localDate={sheetDate} onClose={closeSheet} />
     </TabScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type {FormikProps} from 'formik';
+import {useCallback} from 'react';
 import {FormField} from '../../../components/FormField';
 import type {CheckInValues} from '../../../domain/checkInEdits';
 import {MoodPicker} from './MoodPicker';
@@ -12,12 +13,14 @@ export function CheckInFields<Values extends CheckInValues>({
   form,
   noteMaxLength,
 }: CheckInFieldsProps<Values>) {
+  const {setFieldValue} = form;
+  const setMood = useCallback(
+    (mood: number | null) => setFieldValue('mood', mood),
+    [setFieldValue],
+  );
   return (
     <>
-      <MoodPicker
-        value={form.values.mood}
-        onChange={mood => form.setFieldValue('mood', mood)}
-      />
+      <MoodPicker value={form.values.mood} onChange={setMood} />
       <FormField
         form={form}
         name="note"

@@ -8,8 +8,7 @@ import type {LocalDate} from '../../../domain/dates';
 import {CheckInSummary} from './CheckInSummary';
 import {getEditDraftKey, NEW_CHECK_IN_DRAFT_KEY} from './draftKeys';
 import {EditCheckInForm} from './EditCheckInForm';
-import {NewCheckInForm} from './NewCheckInForm';
-import {useCreateCheckIn} from './useCreateCheckIn';
+import {NewCheckInSheet} from './NewCheckInSheet';
 
 type SheetMode = 'create' | 'view' | 'edit';
 
@@ -35,6 +34,7 @@ function useSheetMode(localDate: LocalDate) {
 interface CheckInSheetProps {
   /** Null closes the sheet. */
   localDate: LocalDate | null;
+  /** Must be memoized: a new function renders the sheet again during a save. */
   onClose(): void;
 }
 
@@ -45,22 +45,10 @@ function OpenCheckInSheet({
   const checkIn = useMemberData().checkIns.get(localDate);
   const {today} = useTime();
   const {formatFullDate} = useFormatters();
-  const createCheckIn = useCreateCheckIn();
   const [mode, setMode] = useSheetMode(localDate);
 
   if (mode === 'create' || !checkIn) {
-    return (
-      <Sheet
-        isOpen
-        onClose={onClose}
-        title="How does money feel today?"
-        subtitle="Add a mood, a note or neither. It all counts.">
-        <NewCheckInForm
-          openedDate={localDate}
-          onSave={values => createCheckIn(values).then(onClose)}
-        />
-      </Sheet>
-    );
+    return <NewCheckInSheet openedDate={localDate} onClose={onClose} />;
   }
   return (
     <Sheet

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {MOODS} from '../../../components/moods';
@@ -13,7 +14,7 @@ interface MoodPickerProps {
 }
 
 /** Pressing the selected mood clears it. */
-export function MoodPicker({value, onChange}: MoodPickerProps) {
+export const MoodPicker = memo(({value, onChange}: MoodPickerProps) => {
   const {tw} = useTheme();
   const {haptics} = useServices();
   const isLargeText = useIsLargeText();
@@ -61,4 +62,4 @@ export function MoodPicker({value, onChange}: MoodPickerProps) {
       })}
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {useTheme} from '../../../context/ThemeContext';
@@ -6,7 +7,7 @@ import type {MemberNavigation} from '../../../navigation/types';
 import type {WeeklyHabit} from '../../../types/api';
 
 /** The ways to change an undone habit. */
-export function HabitActions({habit}: {habit: WeeklyHabit}) {
+export const HabitActions = memo(({habit}: {habit: WeeklyHabit}) => {
   const {tw} = useTheme();
   const navigation = useNavigation<MemberNavigation>();
   const {lessonId, weekStart} = habit;
@@ -35,4 +36,4 @@ export function HabitActions({habit}: {habit: WeeklyHabit}) {
       </View>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -60,7 +61,7 @@ function DoneStatus({doneAt}: {doneAt: string}) {
 }
 
 /** A habit's goal, with its schedule and Mark done or the day it was done. */
-export function HabitSummary({habit, label}: HabitSummaryProps) {
+export const HabitSummary = memo(({habit, label}: HabitSummaryProps) => {
   const {tw} = useTheme();
   const {today} = useTime();
   const isLargeText = useIsLargeText();
@@ -90,4 +91,4 @@ export function HabitSummary({habit, label}: HabitSummaryProps) {
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import {
+  useHasSyncFailed,
   useStoredValue,
-  useSyncStatus,
 } from '../../../context/MemberSessionContext';
 import {useMembership} from '../../../context/MembershipContext';
 import {ApiError} from '../../../services/api/ApiError';
@@ -63,8 +63,7 @@ export function usePurchaseNotice(
   const rejectedReceipt = useStoredValue('rejectedReceipt');
   const isSubscribed = useMembership().status === 'active';
   // A sync can fail after the receipt is answered, before it pulls `user`.
-  const isUserStale =
-    useSyncStatus().error !== null && outcome === 'unconfirmed';
+  const isUserStale = useHasSyncFailed() && outcome === 'unconfirmed';
 
   const isUnconfirmed =
     pendingReceipt !== null ||

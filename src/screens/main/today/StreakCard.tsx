@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -17,6 +17,7 @@ export function StreakCard({phase}: {phase: StreakPhase}) {
   const {checkIns} = useMemberData();
   const {today} = useTime();
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
+  const closeSheet = useCallback(() => setSheetDate(null), []);
   const isCheckedIn = checkIns.has(today);
 
   return (
@@ -34,7 +35,7 @@ export function StreakCard({phase}: {phase: StreakPhase}) {
         onPress={() => setSheetDate(today)}
         style={tw`mt-3`}
       />
-      <CheckInSheet localDate={sheetDate} onClose={() => setSheetDate(null)} />
+      <CheckInSheet localDate={sheetDate} onClose={closeSheet} />
     </Card>
   );
 }

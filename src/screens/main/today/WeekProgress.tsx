@@ -25,38 +25,40 @@ interface DayIndicatorProps {
   isCheckedIn: boolean;
 }
 
-function DayIndicator({label, isToday, isCheckedIn}: DayIndicatorProps) {
-  const {tw} = useTheme();
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isCheckedIn ? 1 : 0),
-    transform: [{scale: withTiming(isCheckedIn ? 1 : 0.4, FILL_TIMING)}],
-  }));
+const DayIndicator = memo(
+  ({label, isToday, isCheckedIn}: DayIndicatorProps) => {
+    const {tw} = useTheme();
+    const fillStyle = useAnimatedStyle(() => ({
+      opacity: withTiming(isCheckedIn ? 1 : 0),
+      transform: [{scale: withTiming(isCheckedIn ? 1 : 0.4, FILL_TIMING)}],
+    }));
 
-  return (
-    <View style={tw`flex-1 items-center gap-1`}>
-      <View>
-        <View
-          style={tw.style(
-            'size-7.5 rounded-full',
-            isToday && !isCheckedIn
-              ? 'border-2 border-onHero'
-              : 'bg-onHero opacity-15',
-          )}
-        />
-        <Animated.View
-          style={[
-            tw`absolute inset-0 items-center justify-center rounded-full bg-highlight`,
-            fillStyle,
-          ]}>
-          <Icon name="check-bold" size={16} color="hero" />
-        </Animated.View>
+    return (
+      <View style={tw`flex-1 items-center gap-1`}>
+        <View>
+          <View
+            style={tw.style(
+              'size-7.5 rounded-full',
+              isToday && !isCheckedIn
+                ? 'border-2 border-onHero'
+                : 'bg-onHero opacity-15',
+            )}
+          />
+          <Animated.View
+            style={[
+              tw`absolute inset-0 items-center justify-center rounded-full bg-highlight`,
+              fillStyle,
+            ]}>
+            <Icon name="check-bold" size={16} color="hero" />
+          </Animated.View>
+        </View>
+        <Text variant="tag" color={isToday ? 'onHero' : 'onHeroSecondary'}>
+          {label}
+        </Text>
       </View>
-      <Text variant="tag" color={isToday ? 'onHero' : 'onHeroSecondary'}>
-        {label}
-      </Text>
-    </View>
-  );
-}
+    );
+  },
+);
 
 interface WeekProgressProps {
   checkIns: Snapshot['checkIns'];

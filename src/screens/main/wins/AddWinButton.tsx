@@ -1,9 +1,9 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Chip} from '../../../components/Chip';
 import {WinSheet} from './WinSheet';
 
 /** A header pill that opens the sheet for a new win. */
-export function AddWinButton() {
+export const AddWinButton = memo(() => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -11,4 +11,4 @@ export function AddWinButton() {
       {isOpen && <WinSheet onClose={() => setIsOpen(false)} />}
     </>
   );
-}
+});

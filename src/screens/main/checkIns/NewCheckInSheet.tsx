@@ -1,17 +1,16 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {InlineMessage} from '../../../components/InlineMessage';
+import {Sheet} from '../../../components/Sheet';
 import {useMemberData} from '../../../context/MemberDataContext';
 import {useFormatters, useTime} from '../../../context/TimeContext';
 import {useDraftForm} from '../../../context/useDraftForm';
-import {
-  createCheckInSchema,
-  type CheckInValues,
-} from '../../../domain/checkInEdits';
+import {createCheckInSchema} from '../../../domain/checkInEdits';
 import type {LocalDate} from '../../../domain/dates';
 import {getNoteMaxLength} from '../../../domain/validation';
 import {CheckInFields} from './CheckInFields';
 import {NEW_CHECK_IN_DRAFT_KEY} from './draftKeys';
+import {useCreateCheckIn} from './useCreateCheckIn';
 
 const NOTE_MAX_LENGTH = getNoteMaxLength(null);
 const schema = createCheckInSchema(NOTE_MAX_LENGTH);
@@ -30,12 +29,13 @@ function useSaveNotice(openedDate: LocalDate): string | null {
   return null;
 }
 
-interface NewCheckInFormProps {
+interface NewCheckInSheetProps {
   openedDate: LocalDate;
-  onSave(values: CheckInValues): Promise<void>;
+  onClose(): void;
 }
 
-export function NewCheckInForm({openedDate, onSave}: NewCheckInFormProps) {
+function NewCheckInForm({openedDate, onClose}: NewCheckInSheetProps) {
+  const createCheckIn = useCreateCheckIn();
   const notice = useSaveNotice(openedDate);
   // The form stays visible while the sheet closes, when its own check-in exists.
   const [isSaved, setIsSaved] = useState(false);
@@ -45,7 +45,8 @@ export function NewCheckInForm({openedDate, onSave}: NewCheckInFormProps) {
       schema,
       initialValues: {mood: null, note: ''},
       async onSubmit(values) {
-        await onSave(values);
+        await createCheckIn(values);
+        onClose();
         setIsSaved(true);
       },
     },
@@ -61,3 +62,13 @@ export function NewCheckInForm({openedDate, onSave}: NewCheckInFormProps) {
     </>
   );
 }
+
+export const NewCheckInSheet = memo((props: NewCheckInSheetProps) => (
+  <Sheet
+    isOpen
+    onClose={props.onClose}
+    title="How does money feel today?"
+    subtitle="Add a mood, a note or neither. It all counts.">
+    <NewCheckInForm {...props} />
+  </Sheet>
+));
