@@ -1,8 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {dismissSheet, getServerCheckIns} from '../support/checkIns';
+import {getServerCheckIns} from '../support/checkIns';
 import {pushFromOtherDevice} from '../support/otherDevice';
 import {
   advanceTime,
+  dismissSheet,
   fillField,
   pressButton,
   pressControl,

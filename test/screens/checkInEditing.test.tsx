@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {dismissSheet, getServerCheckIns} from '../support/checkIns';
+import {getServerCheckIns} from '../support/checkIns';
 import {createCheckIn} from '../support/factories';
 import {pushFromOtherDevice} from '../support/otherDevice';
 import {
+  dismissSheet,
   fillField,
   pressButton,
   pressControl,

@@ -1,8 +1,8 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {renderAccountTab} from '../support/accountTab';
-import {dismissSheet} from '../support/checkIns';
 import {
   advanceTime,
+  dismissSheet,
   fillField,
   openTab,
   pressButton,

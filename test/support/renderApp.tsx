@@ -1,4 +1,11 @@
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {BottomSheetModal} from '@gorhom/bottom-sheet';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import App from '../../App';
 import type {LifecycleState} from '../../src/services/device';
 import {loadInstallationId} from '../../src/services/storage/installation';
@@ -96,5 +103,11 @@ export function openTab(name: string) {
 /** Replaces the text of the field labelled `label`. */
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Simulates a swipe down or a press on the backdrop. */
+export async function dismissSheet() {
+  fireEvent(screen.UNSAFE_getByType(BottomSheetModal), 'dismiss');
   await advanceTime();
 }
