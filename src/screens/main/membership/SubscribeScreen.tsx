@@ -44,7 +44,7 @@ export function SubscribeScreen({navigation}: MemberScreenProps<'Subscribe'>) {
         </View>
       )}
       <MembershipOffer
-        title="Continue at your own pace"
+        title="Choose a plan"
         message={
           status === 'trial'
             ? `Your trial is free until ${endDate}. If you subscribe now, billing starts today.`
