@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useDeferredValue,
   useMemo,
   type PropsWithChildren,
@@ -24,6 +25,8 @@ export interface MemberData extends Snapshot, Streaks {
 }
 
 const MemberDataContext = createContext<MemberData | null>(null);
+/** Separate, because React calls a context's consumers below a nested provider too. */
+const DeferredDataContext = createContext<MemberData | null>(null);
 
 export function MemberDataProvider({
   snapshot,
@@ -58,7 +61,11 @@ export function MemberDataProvider({
 }
 
 export function useMemberData(): MemberData {
-  return useRequiredContext(MemberDataContext, 'MemberDataProvider');
+  const hasDeferredProvider = useContext(DeferredDataContext) !== null;
+  return useRequiredContext(
+    hasDeferredProvider ? DeferredDataContext : MemberDataContext,
+    'MemberDataProvider',
+  );
 }
 
 /**
@@ -72,9 +79,9 @@ export function DeferredMemberDataProvider({
   const data = useMemberData();
   const deferredData = useDeferredValue(data);
   return (
-    <MemberDataContext value={isDeferred ? deferredData : data}>
+    <DeferredDataContext value={isDeferred ? deferredData : data}>
       {children}
-    </MemberDataContext>
+    </DeferredDataContext>
   );
 }
 

@@ -11,13 +11,18 @@ export const DAYS_PER_WEEK = 7;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MS_PER_UTC_DAY = 86_400_000;
 
+/** `Date` parses ISO 8601 text several times faster than moment does. */
+function createMoment(instant: Instant, timezone: string): moment.Moment {
+  return moment.tz(new Date(instant), timezone);
+}
+
 export function getLocalDate(instant: Instant, timezone: string): LocalDate {
-  return moment.tz(instant, timezone).format(DATE_FORMAT);
+  return createMoment(instant, timezone).format(DATE_FORMAT);
 }
 
 /** Returns the wall-clock time of `instant` as `HH:mm`. */
 export function getLocalTime(instant: Instant, timezone: string): string {
-  return moment.tz(instant, timezone).format('HH:mm');
+  return createMoment(instant, timezone).format('HH:mm');
 }
 
 /** A `time` that a daylight-saving change skips moves forward by the gap. */
