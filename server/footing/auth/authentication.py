@@ -8,6 +8,7 @@ from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import and_, bindparam, select, update
+from sqlalchemy.orm import undefer
 
 from footing.auth.models import Installation, UserSession
 from footing.auth.sessions import SESSION_IDLE_TIMEOUT
@@ -39,7 +40,22 @@ SESSION_QUERY = (
     )
     .where(User.id == bindparam("user_id"))
 )
-LOCKING_SESSION_QUERY = SESSION_QUERY.with_for_update(of=User, key_share=True)
+# A write notifies each of the user's sessions, so the locking query also loads their ids.
+LOCKING_SESSION_QUERY = SESSION_QUERY.with_for_update(of=User, key_share=True).options(
+    undefer(User.session_ids)
+)
+RECORD_USE_STATEMENT = (
+    update(UserSession)
+    .filter_by(id=bindparam("session_id"))
+    .values(last_used_at=bindparam("now"))
+    .execution_options(dml_strategy="core_only")
+)
+RECORD_PULL_STATEMENT = (
+    update(Installation)
+    .filter_by(user_id=bindparam("owner_id"), id=bindparam("installation_id"))
+    .values(last_pulled_at=bindparam("now"))
+    .execution_options(dml_strategy="core_only")
+)
 
 
 @dataclass(frozen=True)
@@ -76,13 +92,12 @@ def authenticate_token(
 
 def record_session_use(session: AuthenticatedSession, now: datetime) -> None:
     if now - session.last_used_at >= ACTIVITY_WRITE_INTERVAL:
-        db.session.execute(update(UserSession).filter_by(id=session.id).values(last_used_at=now))
+        db.session.execute(RECORD_USE_STATEMENT, {"session_id": session.id, "now": now})
 
 
 def record_pull(session: AuthenticatedSession, now: datetime) -> None:
     if now - session.last_pulled_at >= ACTIVITY_WRITE_INTERVAL:
         db.session.execute(
-            update(Installation)
-            .filter_by(user_id=session.user.id, id=session.installation_id)
-            .values(last_pulled_at=now)
+            RECORD_PULL_STATEMENT,
+            {"owner_id": session.user.id, "installation_id": session.installation_id, "now": now},
         )

@@ -7,28 +7,24 @@ socket, and even if Redis was unreachable when it was revoked.
 
 import logging
 from functools import partial
-from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
 from gevent import monkey
 from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
-from sqlalchemy import bindparam, select
 
 from footing.auth.authentication import authenticate_token
-from footing.auth.models import UserSession
-from footing.database import db, run_after_commit
+from footing.database import run_after_commit
 from footing.errors import ApiError
 from footing.integrations import get_current_time
 from footing.sync.cursor import encode_cursor
+from footing.users.models import User
 
 CHANGES_EVENT = "changes_available"
 REDIS_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 1, "socket_keepalive": True}
 # A client sends only its token.
 MAX_MESSAGE_BYTES = 4096
-
-SESSION_IDS_QUERY = select(UserSession.id).where(UserSession.user_id == bindparam("user_id"))
 
 # At lower levels the libraries log every packet, including the one with the token.
 socket_logger = logging.getLogger(__name__)
@@ -58,10 +54,9 @@ def init_live_updates(app: Flask) -> None:
     socketio.on_event("connect", _authenticate_socket)
 
 
-def notify_after_commit(user_id: UUID, sync_version: int) -> None:
+def notify_after_commit(user: User, sync_version: int) -> None:
     """Emit the cursor for `sync_version` to the user's sessions once the transaction commits."""
-    session_ids = db.session.scalars(SESSION_IDS_QUERY, {"user_id": user_id})
-    rooms = [str(session_id) for session_id in session_ids]
+    rooms = [str(session_id) for session_id in user.session_ids]
     # Socket.IO broadcasts to every client when the list of rooms is empty.
     if not rooms:
         return

@@ -13,6 +13,6 @@ def increment_sync_version(user: User) -> int:
     if user.id not in changed_user_ids:
         changed_user_ids.add(user.id)
         next_version = user.sync_version + 1
-        notify_after_commit(user.id, next_version)
+        notify_after_commit(user, next_version)
         user.sync_version = next_version
     return user.sync_version

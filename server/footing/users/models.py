@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger, ForeignKey, Index, func, select, text
+from sqlalchemy.orm import Mapped, deferred, mapped_column
 
+from footing.auth.models import UserSession
 from footing.database import Base
 
 EMAIL_INDEX_NAME = "uq_users_email"
@@ -38,6 +39,16 @@ class User(Base):
     last_assessed_at: Mapped[datetime | None]
     last_checked_in_at: Mapped[datetime | None]
     manual_win_count: Mapped[int] = mapped_column(server_default="0")
+
+    # The first access runs a query, unless the user was loaded with `undefer`.
+    session_ids: Mapped[list[UUID]] = deferred(
+        func.array(
+            select(UserSession.id)
+            .where(UserSession.user_id == id)
+            .correlate_except(UserSession)
+            .scalar_subquery()
+        )
+    )
 
     @property
     def access_ends_at(self) -> datetime:

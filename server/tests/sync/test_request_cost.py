@@ -25,5 +25,5 @@ def test_full_snapshot_is_two_statements(app, client):
     assert count_statements(app, client.pull_changes) == 2
 
 
-def test_check_in_push_is_six_statements(app, client):
-    assert count_statements(app, lambda: client.send_mutation("checkIn.create", note="Note")) == 6
+def test_check_in_push_is_five_statements(app, client):
+    assert count_statements(app, lambda: client.send_mutation("checkIn.create", note="Note")) == 5
