@@ -72,7 +72,9 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "JWT_ENCODE_NBF": False,
         "JWT_COOKIE_CSRF_PROTECT": False,
         "COMPRESS_MIN_SIZE": 1024,
-        "COMPRESS_LEVEL": 3,
+        # Higher levels cost CPU time and barely shrink a snapshot, whose ids are random.
+        "COMPRESS_LEVEL": 1,
+        "COMPRESS_BR_LEVEL": 1,
     }
 
 

@@ -1,6 +1,7 @@
 import json
 
 import orjson
+from flask import Response
 from flask.json.provider import JSONProvider
 
 
@@ -19,3 +20,8 @@ class JsonProvider(JSONProvider):
             return json.loads(s)
         except RecursionError as error:
             raise ValueError("The JSON document is nested too deeply.") from error
+
+
+def create_json_response(body: object) -> Response:
+    """Like `jsonify`, without converting a large `body` from bytes to text and back."""
+    return Response(orjson.dumps(body), mimetype="application/json")

@@ -1,8 +1,9 @@
 """The sync routes return finished responses, so their response schemas only document them."""
 
-from flask import Response, jsonify
+from flask import Response
 
 from footing.api.blueprint import Blueprint
+from footing.api.json_provider import create_json_response
 from footing.auth.decorators import (
     get_current_session,
     require_session,
@@ -26,7 +27,8 @@ blueprint = Blueprint("sync", __name__, description="Offline and multi-device sy
 @blueprint.response(200, ChangesSchema)
 def pull_changes(since: str | None) -> Response:
     """Return the records that changed after the cursor, or a full snapshot."""
-    return jsonify(service.pull_changes(get_current_session(), since, get_current_time()))
+    body = service.pull_changes(get_current_session(), since, get_current_time())
+    return create_json_response(body)
 
 
 @blueprint.post("/sync")
@@ -35,5 +37,5 @@ def pull_changes(since: str | None) -> Response:
 @blueprint.response(200, PushResponseSchema)
 def push_mutations(since: str | None, mutations: list[object]) -> Response:
     """Apply the mutations in order, then return one result for each and the changes."""
-    session = get_current_session()
-    return jsonify(service.push_mutations(session, since, mutations, get_current_time()))
+    body = service.push_mutations(get_current_session(), since, mutations, get_current_time())
+    return create_json_response(body)
