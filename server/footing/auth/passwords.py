@@ -17,7 +17,7 @@ from footing.api.fields import validate_storable_text
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 # Each running hash allocates 19 MiB, so the thread count bounds a worker's memory.
-HASHING_THREAD_COUNT = 2
+HASHING_THREAD_COUNT = 1
 COMMON_PASSWORDS = frozenset(
     password for password in FREQUENCY_LISTS["passwords"] if len(password) >= MIN_PASSWORD_LENGTH
 )
