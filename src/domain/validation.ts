@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-const NOTE_MAX_LENGTH = 500;
+export const NOTE_MAX_LENGTH = 500;
 export const WIN_MAX_LENGTH = 280;
 export const GOAL_MAX_LENGTH = 120;
 

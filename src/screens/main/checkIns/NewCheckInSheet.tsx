@@ -7,12 +7,11 @@ import {useFormatters, useTime} from '../../../context/TimeContext';
 import {useDraftForm} from '../../../context/useDraftForm';
 import {createCheckInSchema} from '../../../domain/checkInEdits';
 import type {LocalDate} from '../../../domain/dates';
-import {getNoteMaxLength} from '../../../domain/validation';
+import {NOTE_MAX_LENGTH} from '../../../domain/validation';
 import {CheckInFields} from './CheckInFields';
 import {NEW_CHECK_IN_DRAFT_KEY} from './draftKeys';
 import {useCreateCheckIn} from './useCreateCheckIn';
 
-const NOTE_MAX_LENGTH = getNoteMaxLength(null);
 const schema = createCheckInSchema(NOTE_MAX_LENGTH);
 
 /** Returns a notice when saving will not create a check-in on `openedDate`. */
