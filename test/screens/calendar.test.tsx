@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {submitCheckIn} from '../support/checkIns';
 import {
   createCheckIn,
   createHabit,
@@ -78,6 +79,18 @@ describe('days', () => {
 
     await pressButton('Today, Thursday 14 January');
     await pressButton('Save check-in');
+
+    expect(
+      getButton('Today, Thursday 14 January, checked in'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a check-in saved while the tab was hidden appears', async () => {
+    await renderCalendar();
+    await openTab('Today');
+    await submitCheckIn();
+
+    await openTab('Calendar');
 
     expect(
       getButton('Today, Thursday 14 January, checked in'),

@@ -19,19 +19,19 @@ import {
 import {getMonthIndex} from '../../../domain/months';
 import {CheckInDay} from './CheckInDay';
 
+/** Both callbacks must be memoized: a new function renders every day again. */
 interface CalendarCardProps {
   range: DateRange;
   selectedDate: LocalDate;
   onSelectDate(date: LocalDate): void;
-  /** Must be memoized: a new function renders every day again. */
-  onDayPress(date: LocalDate): void;
+  onOpenCheckIn(date: LocalDate): void;
 }
 
 export function CalendarCard({
   range,
   selectedDate,
   onSelectDate,
-  onDayPress,
+  onOpenCheckIn,
 }: CalendarCardProps) {
   const {tw} = useTheme();
   const {checkIns} = useMemberData();
@@ -47,10 +47,12 @@ export function CalendarCard({
         isDisabled={!isDateInRange(date, range)}
         hasLeftBand={isJoinedToNextDate(addDays(date, -1), checkIns, today)}
         hasRightBand={isJoinedToNextDate(date, checkIns, today)}
-        onPress={onDayPress}
+        onPress={
+          checkIns.has(date) || date === today ? onOpenCheckIn : onSelectDate
+        }
       />
     ),
-    [checkIns, onDayPress, range, today],
+    [checkIns, onOpenCheckIn, onSelectDate, range, today],
   );
 
   return (

@@ -1,8 +1,6 @@
 import {useCallback, useState} from 'react';
 import {TabScreen} from '../../../components/TabScreen';
-import {useMemberData} from '../../../context/MemberDataContext';
 import {useRefresh} from '../../../context/MemberSessionContext';
-import {useTime} from '../../../context/TimeContext';
 import type {LocalDate} from '../../../domain/dates';
 import {CheckInSheet} from '../checkIns/CheckInSheet';
 import {CalendarCard} from './CalendarCard';
@@ -11,21 +9,17 @@ import {useCalendarSelection} from './useCalendarSelection';
 import {WeeklyReviewCard} from './WeeklyReviewCard';
 
 export function CalendarScreen() {
-  const {checkIns} = useMemberData();
-  const {today} = useTime();
   const refreshData = useRefresh();
   const {range, selectedDate, selectDate, review} = useCalendarSelection();
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
   const closeSheet = useCallback(() => setSheetDate(null), []);
 
-  const handleDayPress = useCallback(
+  const openCheckIn = useCallback(
     (date: LocalDate) => {
       selectDate(date);
-      if (checkIns.has(date) || date === today) {
-        setSheetDate(date);
-      }
+      setSheetDate(date);
     },
-    [checkIns, selectDate, today],
+    [selectDate],
   );
 
   return (
@@ -37,7 +31,7 @@ export function CalendarScreen() {
         range={range}
         selectedDate={selectedDate}
         onSelectDate={selectDate}
-        onDayPress={handleDayPress}
+        onOpenCheckIn={openCheckIn}
       />
       <WeeklyReviewCard
         review={review}
