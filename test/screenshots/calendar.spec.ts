@@ -1,3 +1,4 @@
+import {createMemberWithCheckIns} from '../e2e/support/checkIns';
 import {expect, test} from '../e2e/support/fixtures';
 import {startDrag} from '../e2e/support/gestures';
 import {captureScreen, captureScreenVariants} from '../e2e/support/screenshots';
@@ -42,6 +43,20 @@ test('calendar of a new member', async ({page, device, createMember}) => {
   });
   await expect(page.getByRole('button', {name: 'with a note'})).toBeVisible();
   await captureScreen(page, 'calendar-first-check-in');
+});
+
+test('lowest mood after an empty week', async ({page, device, clock}) => {
+  const member = await createMemberWithCheckIns(clock, ['2027-01-05']);
+  await clock.setTime('2027-01-18T07:00');
+  await member.pushMutation({type: 'checkIn.create', mood: 1});
+  await device.openAsMember(member);
+  await page.getByRole('tab', {name: 'Calendar'}).tap();
+  await expect(page.getByRole('button', {name: /too much/})).toBeVisible();
+  await captureScreen(page, 'calendar-lowest-mood');
+
+  await page.getByRole('button', {name: 'Previous week'}).tap();
+  await expect(page.getByText(/^A week off/)).toBeVisible();
+  await captureScreen(page, 'calendar-empty-week');
 });
 
 test('weekly review on the smallest phone', async ({page, device}) => {

@@ -113,8 +113,12 @@ test('a rejected check-in', async ({page, device, clock}) => {
   await clock.advanceTime({days: 3});
   await device.setOffline(false);
 
-  await expect(page.getByText('Day one')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Review'})).toBeVisible();
   await captureScreen(page, 'today-item-rejected');
+
+  await page.getByRole('button', {name: 'Review'}).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreenVariants(page, 'today-item-rejected-sheet');
 });
 
 test('the daily reminder in Account', async ({page, device}) => {

@@ -3,11 +3,18 @@ import {expect, test} from '../e2e/support/fixtures';
 import {swipeElement} from '../e2e/support/gestures';
 import {captureScreen, captureScreenVariants} from '../e2e/support/screenshots';
 
+test('three months of wins', async ({page, device}) => {
+  await device.openAsDemoMember('day91');
+  await page.getByRole('tab', {name: 'Wins'}).tap();
+  await expect(page.getByRole('heading', {name: 'January 2027'})).toBeVisible();
+  await captureScreenVariants(page, 'wins');
+});
+
 test('years of wins and their actions', async ({page, device}) => {
   await device.openAsDemoMember('threeYears');
   await page.getByRole('tab', {name: 'Wins'}).tap();
   await expect(page.getByRole('heading', {name: 'January 2027'})).toBeVisible();
-  await captureScreenVariants(page, 'wins');
+  await captureScreen(page, 'wins-three-years');
 
   await page.getByRole('button', {name: 'Edit or delete'}).first().tap();
   await expect(page.getByRole('dialog')).toBeVisible();
