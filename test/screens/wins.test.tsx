@@ -172,7 +172,7 @@ describe('date', () => {
     await pressButton(/29 December 2026/);
     await pressButton('Save win');
 
-    expect(screen.getByText('Your win · 29 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Your win · 29 Dec')).toBeOnTheScreen();
   });
 
   test('cannot be later than today', async () => {

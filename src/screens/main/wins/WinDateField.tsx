@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {Sheet} from '../../../components/Sheet';
@@ -11,7 +11,7 @@ import {WinDatePicker, type WinDatePickerProps} from './WinDatePicker';
 const LABEL = 'When was it?';
 
 /** Offers today and yesterday, and a calendar for any earlier date. */
-export function WinDateField({date, onChange}: WinDatePickerProps) {
+export const WinDateField = memo(({date, onChange}: WinDatePickerProps) => {
   const {tw} = useTheme();
   const {today} = useTime();
   const {formatFullDate, formatShortDate} = useFormatters();
@@ -60,4 +60,4 @@ export function WinDateField({date, onChange}: WinDatePickerProps) {
       </Sheet>
     </View>
   );
-}
+});

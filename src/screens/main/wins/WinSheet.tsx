@@ -1,9 +1,11 @@
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/FormField';
 import {InlineMessage} from '../../../components/InlineMessage';
 import {Sheet} from '../../../components/Sheet';
 import {useTheme} from '../../../context/ThemeContext';
+import type {LocalDate} from '../../../domain/dates';
 import {WIN_MAX_LENGTH} from '../../../domain/validation';
 import {useWinForm} from './useWinForm';
 import {WinDateField} from './WinDateField';
@@ -17,6 +19,11 @@ interface WinSheetProps {
 function WinForm({winId, onClose}: WinSheetProps) {
   const {tw} = useTheme();
   const form = useWinForm(winId, onClose);
+  const {setFieldValue} = form.formik;
+  const setDate = useCallback(
+    (date: LocalDate) => setFieldValue('date', date),
+    [setFieldValue],
+  );
 
   function discardEdit() {
     form.clearDraft();
@@ -31,10 +38,7 @@ function WinForm({winId, onClose}: WinSheetProps) {
           message="This win was deleted on another device. Your words are still here if you’d like to keep them."
         />
       )}
-      <WinDateField
-        date={form.date}
-        onChange={date => form.formik.setFieldValue('date', date)}
-      />
+      <WinDateField date={form.date} onChange={setDate} />
       <FormField
         form={form.formik}
         name="text"
