@@ -2,6 +2,7 @@ from datetime import datetime
 
 from footing.auth.passwords import hash_password, verify_password
 from footing.auth.sessions import IssuedSession, create_session
+from footing.database import db
 from footing.errors import ApiError, ErrorCode
 from footing.users.service import create_user, find_user_by_email, lock_user
 
@@ -16,6 +17,8 @@ def sign_up(
 def log_in(email: str, password: str, installation_id: str | None, now: datetime) -> IssuedSession:
     user = find_user_by_email(email)
     password_hash = user.password_hash if user else None
+    # End the read transaction, so that a queue of sign-ins holds no database connections.
+    db.session.commit()
     if verify_password(password_hash, password) and user:
         # A password change or a deletion can commit while the hash is being verified.
         user = lock_user(user.id)
