@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {AdviceDisclaimer} from '../../../components/AdviceDisclaimer';
 import {Card} from '../../../components/Card';
+import {DeferredContent} from '../../../components/DeferredContent';
 import {LegalLinks} from '../../../components/LegalLinks';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
@@ -67,37 +68,39 @@ export function AccountScreen({navigation}: TabScreenProps<'Account'>) {
           />
         </RowGroup>
       )}
-      <RowGroup title="Your data">
-        <ListRow
-          icon="tray-arrow-down"
-          title="Download my data"
-          onPress={() => navigation.navigate('DataExport')}
-        />
-        <ListRow
-          icon="trash-can-outline"
-          title="Delete account"
-          tone="danger"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </RowGroup>
-      <RowGroup title="Support">
-        <ListRow
-          icon="hand-heart-outline"
-          title="If money feels like too much"
-          subtitle="Where to find free help"
-          onPress={() => navigation.navigate('Support')}
-        />
-      </RowGroup>
-      <Card style={tw`mt-2 p-0`}>
-        <SignOutButton />
-      </Card>
-      <View style={tw`px-2 pt-2`}>
-        <AdviceDisclaimer />
-        <LegalLinks />
-        <Text variant="footnote" color="textSecondary" align="center">
-          Version {appVersion}
-        </Text>
-      </View>
+      <DeferredContent>
+        <RowGroup title="Your data">
+          <ListRow
+            icon="tray-arrow-down"
+            title="Download my data"
+            onPress={() => navigation.navigate('DataExport')}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title="Delete account"
+            tone="danger"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+        <RowGroup title="Support">
+          <ListRow
+            icon="hand-heart-outline"
+            title="If money feels like too much"
+            subtitle="Where to find free help"
+            onPress={() => navigation.navigate('Support')}
+          />
+        </RowGroup>
+        <Card style={tw`mt-2 p-0`}>
+          <SignOutButton />
+        </Card>
+        <View style={tw`px-2 pt-2`}>
+          <AdviceDisclaimer />
+          <LegalLinks />
+          <Text variant="footnote" color="textSecondary" align="center">
+            Version {appVersion}
+          </Text>
+        </View>
+      </DeferredContent>
     </TabScreen>
   );
 }

@@ -2,6 +2,7 @@ import {useRef, type RefObject} from 'react';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {DeferredContent} from '../../../components/DeferredContent';
 import {IconButton} from '../../../components/IconButton';
 import {useTheme} from '../../../context/ThemeContext';
 import type {Win} from '../../../types/api';
@@ -39,7 +40,9 @@ export function ManualWinRow({win, openRowRef, onAction}: ManualWinRowProps) {
       overshootRight={false}
       onSwipeableOpenStartDrag={closeOtherRow}
       renderRightActions={progress => (
-        <WinSwipeActions progress={progress} onPress={startAction} />
+        <DeferredContent>
+          <WinSwipeActions progress={progress} onPress={startAction} />
+        </DeferredContent>
       )}
       childrenContainerStyle={tw`flex-row items-start bg-card py-3 pl-4 pr-1`}>
       <WinSummary win={win} />
