@@ -1,4 +1,4 @@
-import type {Locator} from '@playwright/test';
+import {expect, type Locator} from '@playwright/test';
 
 const STEP_COUNT = 10;
 
@@ -9,7 +9,9 @@ interface Translation {
 
 /** Drags a finger from the centre of `target`. The returned function lifts it. */
 export async function startDrag(target: Locator, {x = 0, y = 0}: Translation) {
-  // A trial action waits until `target` is visible and has stopped moving.
+  // A sheet is motionless below the viewport before its animation starts.
+  await expect(target).toBeInViewport();
+  // A trial action waits until `target` has stopped moving.
   await target.hover({trial: true});
   const box = (await target.boundingBox())!;
   const page = target.page();
