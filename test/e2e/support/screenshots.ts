@@ -5,17 +5,15 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
 const SMALLEST_VIEWPORT = {width: 320, height: 568};
 const CAPTURE_INTERVAL_MS = 250;
 
-/**
- * Writes build/screenshots/`name`.png, repeating until two consecutive captures
- * are identical.
- */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.evaluate(() => document.fonts.ready);
-
+/** Captures until two consecutive images are identical, into `filePath` if given. */
+async function waitForStableScreen(
+  page: Page,
+  filePath?: string,
+): Promise<void> {
   let previousImage: Buffer | undefined;
   const captureAndCompare = async () => {
     const image = await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+      path: filePath,
       animations: 'disabled',
     });
     const isUnchanged = previousImage?.equals(image);
@@ -25,10 +23,16 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   await expect
     .poll(captureAndCompare, {
-      message: `Screen '${name}' must stop changing`,
+      message: 'Two consecutive screenshots must be identical',
       intervals: [CAPTURE_INTERVAL_MS],
     })
     .toBe(true);
+}
+
+/** Writes build/screenshots/`name`.png. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => document.fonts.ready);
+  await waitForStableScreen(page, path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }
 
 /** Captures `name`, `name`-dark and `name`-small, then restores the page. */
@@ -46,4 +50,5 @@ export async function captureScreenVariants(
   await page.setViewportSize(SMALLEST_VIEWPORT);
   await captureScreen(page, `${name}-small`);
   await page.setViewportSize(originalViewport);
+  await waitForStableScreen(page);
 }
