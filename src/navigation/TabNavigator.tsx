@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useDeferredValue, useEffect, type PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {DeferredMemberDataProvider} from '../context/MemberDataContext';
 import {useMembership} from '../context/MembershipContext';
 import {useServices} from '../context/ServicesContext';
@@ -20,13 +20,11 @@ import type {MemberScreenProps, TabParams} from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-/** A hidden tab mounts and updates in a later, interruptible render. */
 function TabLayout({children}: PropsWithChildren) {
   const isFocused = useIsFocused();
-  const isPreloaded = useDeferredValue(true, false);
   return (
     <DeferredMemberDataProvider isDeferred={!isFocused}>
-      {(isFocused || isPreloaded) && children}
+      {children}
     </DeferredMemberDataProvider>
   );
 }
@@ -62,9 +60,6 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator({navigation}: MemberScreenProps<'Tabs'>) {
   const {push} = useServices();
-  const {status} = useMembership();
-  // Each preloaded paywall would query the store and announce its messages.
-  const isLazy = status === 'checking' || status === 'expired';
   useEffect(
     () =>
       push.subscribeToPress(() => navigation.popTo('Tabs', {screen: 'Today'})),
@@ -75,7 +70,7 @@ export function TabNavigator({navigation}: MemberScreenProps<'Tabs'>) {
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={renderLayout}
-      screenOptions={{headerShown: false, lazy: isLazy}}>
+      screenOptions={{headerShown: false}}>
       <Tabs.Group screenLayout={renderGuardedLayout}>
         <Tabs.Screen name="Today" component={TodayScreen} />
         <Tabs.Screen name="Calendar" component={CalendarScreen} />

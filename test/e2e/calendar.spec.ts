@@ -13,7 +13,7 @@ test('a drag reveals the previous month before the finger lifts', async ({
     x: 120,
   });
 
-  await expect(page.getByLabel(/Sunday, 27 December/)).toBeInViewport();
+  await expect(page.getByLabel(/27 December 2026/)).toBeInViewport();
 });
 
 test('a swipe to the right opens the previous month', async ({page}) => {

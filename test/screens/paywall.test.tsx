@@ -39,14 +39,6 @@ describe('offer', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('is not preloaded in hidden tabs', async () => {
-    await renderPaywall();
-
-    expect(
-      screen.getAllByText(PAYWALL_TITLE, {includeHiddenElements: true}),
-    ).toHaveLength(1);
-  });
-
   test('links to Wins', async () => {
     await renderPaywall();
 

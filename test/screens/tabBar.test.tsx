@@ -8,11 +8,3 @@ test('VoiceOver gets a tab’s role and position as its value', async () => {
     text: 'tab, 2 of 5',
   });
 });
-
-test('a tab is mounted but hidden before its first visit', async () => {
-  await renderSignedInApp();
-
-  expect(
-    screen.getByText('Weekly review', {includeHiddenElements: true}),
-  ).not.toBeVisible();
-});

@@ -235,8 +235,9 @@ test('pull to refresh loads changes while the socket is disconnected', async () 
   environment.services.liveUpdates.listeners.clear();
   await pushFromOtherDevice(environment, {type: 'checkIn.create'});
 
-  const [todayRefreshControl] = screen.UNSAFE_getAllByType(RefreshControl);
-  await act(async () => todayRefreshControl.props.onRefresh());
+  await act(async () =>
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh(),
+  );
 
   expect(
     await screen.findByRole('button', {name: 'Checked in'}),
