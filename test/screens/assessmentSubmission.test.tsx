@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createContent} from '../support/content';
 import {
   createAssessment,
@@ -43,6 +44,16 @@ test('the last answer does not submit', async () => {
   const {server} = await openSubmitStep();
 
   expect(server.getRequests('POST /assessments')).toEqual([]);
+});
+
+test('the first report is announced', async () => {
+  await openSubmitStep();
+
+  await pressButton('See my report');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Your report is ready.',
+  );
 });
 
 test('the first report leads to Today', async () => {

@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {EXPIRED_SUBSCRIBER, EXPIRED_TRIAL_USER} from '../support/accountTab';
 import {createUser, USER_ID} from '../support/factories';
-import {advanceTime, renderSignedInApp, resumeApp} from '../support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  renderSignedInApp,
+  resumeApp,
+} from '../support/renderApp';
 
 const AFTER_TRIAL = '2027-01-20T09:00:00Z';
 
@@ -92,4 +98,18 @@ describe('while the store does not answer', () => {
 
     expect(querySubscribeButton()).toBeOnTheScreen();
   });
+});
+
+test('only the selected tab’s paywall announces a message', async () => {
+  const {services} = await renderSignedInApp();
+  await openTab('Calendar');
+  services.billing.setOutcome('unreachable');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+
+  await resumeApp(services, AFTER_TRIAL);
+
+  expect(announce.mock.calls).toEqual([
+    ['We can’t reach your app store, so we can’t show prices right now.'],
+  ]);
 });

@@ -114,6 +114,16 @@ describe('checking in', () => {
     expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
   });
 
+  test('announces a celebration', async () => {
+    await renderSignedInApp({checkIns: createStreak(6)});
+
+    await submitCheckIn();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^7 day streak/),
+    );
+  });
+
   test('returns to Today after a celebration', async () => {
     await renderSignedInApp({checkIns: createStreak(6)});
     await submitCheckIn();
